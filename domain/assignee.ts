@@ -40,14 +40,17 @@ export function getNameKey(name: string): string {
   return getDuplicateKey(removeHonorifics(name)) || name;
 }
 
-/** Finds the participant with `name`, or the only one who has it as a given or family name. */
+/** Finds the only participant that `name` can mean, trying the strictest comparison first. */
 export function findParticipant(name: string, participants: string[]): string | undefined {
   const nameKey = getNameKey(name);
-  const exactMatch = participants.find(participant => getNameKey(participant) === nameKey);
-  const partialMatches = participants.filter(participant =>
-    participant.split(NAME_PART_SEPARATOR).some(part => getNameKey(part) === nameKey),
-  );
-  return exactMatch ?? (partialMatches.length === 1 ? partialMatches[0] : undefined);
+  const matchesByStrictness = [
+    participants.filter(participant => foldText(participant) === foldText(name)),
+    participants.filter(participant => getNameKey(participant) === nameKey),
+    participants.filter(participant =>
+      participant.split(NAME_PART_SEPARATOR).some(part => getNameKey(part) === nameKey),
+    ),
+  ];
+  return matchesByStrictness.find(matches => matches.length === 1)?.[0];
 }
 
 /** Delimits each Latin word and each other letter, so that "Al" does not match "also". */

@@ -46,10 +46,21 @@ export type Meeting = {
   endedAt: string | null;
   /** Listening time only. */
   durationSec: number;
+  /** The highest seq ever assigned, so that a deleted utterance's seq is not reused. */
+  lastUtteranceSeq: number;
   lastAnalyzedUtteranceSeq: number;
   createdAt: string;
   updatedAt: string;
 };
+
+export type AgendaItem = { meetingId: string; position: number; text: string; done: boolean };
+
+const TIME_WARNING_SEC = 5 * 60;
+
+/** True from five minutes before the planned end. */
+export function isNearPlannedEnd(plannedDurationSec: number | null, elapsedSec: number): boolean {
+  return plannedDurationSec !== null && plannedDurationSec - elapsedSec <= TIME_WARNING_SEC;
+}
 
 export function isInProgress(meeting: Pick<Meeting, 'status'>): boolean {
   return meeting.status === 'live' || meeting.status === 'paused';

@@ -25,6 +25,10 @@ export function getDuplicateKey(text: string): string {
 
 /** Keeps the first text of each duplicate key, in order. */
 export function removeDuplicateTexts(texts: string[]): string[] {
-  const keys = texts.map(getDuplicateKey);
-  return texts.filter((text, index) => keys.indexOf(getDuplicateKey(text)) === index);
+  const textsByKey = new Map<string, string>();
+  for (const text of texts) {
+    const key = getDuplicateKey(text);
+    textsByKey.set(key, textsByKey.get(key) ?? text);
+  }
+  return [...textsByKey.values()];
 }

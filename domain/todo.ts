@@ -5,6 +5,8 @@ export const MAX_TODO_LENGTH = 200;
 export type Todo = {
   id: string;
   meetingId: string;
+  /** Sort order within the meeting. */
+  position: number;
   text: string;
   assignee: string | null;
   dueDate: CalendarDate | null;
@@ -20,6 +22,11 @@ export type Todo = {
   /** The duplicate key of the text that the TODO was created with. */
   originalKey: string;
 };
+
+/** True for an open TODO that has no assignee or no due date. */
+export function isMissingDetails(todo: Todo): boolean {
+  return !todo.done && (todo.assignee === null || todo.dueDate === null);
+}
 
 export function isOverdue(todo: Pick<Todo, 'done' | 'dueDate'>, today: CalendarDate): boolean {
   return !todo.done && todo.dueDate !== null && todo.dueDate < today;

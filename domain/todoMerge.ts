@@ -1,0 +1,55 @@
+import { type AnalysisRequest, type ExtractedTodo, getSentText } from './analysisContract';
+import { resolveAssignee } from './assignee';
+import { getDuplicateKey, toSingleLine, truncateText } from './text';
+import { MAX_TODO_LENGTH, type Todo } from './todo';
+
+/** Drops TODOs without text, and clears assignees and sources that `request` does not support. */
+export function validateExtractedTodos(
+  todos: ExtractedTodo[],
+  request: AnalysisRequest,
+): ExtractedTodo[] {
+  const sentText = getSentText(request);
+  const contextUtterances = 'contextUtterances' in request ? request.contextUtterances : [];
+  const sentUtterances = [...contextUtterances, ...request.utterances];
+  return todos
+    .map(todo => ({
+      text: truncateText(toSingleLine(todo.text), MAX_TODO_LENGTH),
+      assignee: resolveAssignee(todo.assignee, request.meeting.participants, sentText),
+      dueDate: todo.dueDate,
+      dueText: toSingleLine(todo.dueText ?? '') || null,
+      sourceUtteranceSeq:
+        sentUtterances.find(({ seq }) => seq === todo.sourceUtteranceSeq)?.seq ?? null,
+    }))
+    .filter(todo => getDuplicateKey(todo.text) !== '');
+}
+
+/** Indexes each TODO by the key of its current text and by the key that it was created with. */
+export function indexByDuplicateKey(todos: Todo[]): Map<string, Todo> {
+  const todosByKey = new Map<string, Todo>();
+  for (const todo of todos) {
+    todosByKey.set(todo.originalKey, todo).set(getDuplicateKey(todo.text), todo);
+  }
+  return todosByKey;
+}
+
+/**
+ * Applies a spoken correction such as "make that Monday". Returns `stored` unchanged if the user
+ * owns its content or `duplicate` is not from a later utterance.
+ */
+export function mergeDuplicate(stored: Todo, duplicate: ExtractedTodo): Todo {
+  const isOwnedByUser = stored.source === 'manual' || stored.edited || stored.dismissed;
+  const isLater = (duplicate.sourceUtteranceSeq ?? 0) > (stored.sourceUtteranceSeq ?? 0);
+  if (isOwnedByUser || !isLater) {
+    return stored;
+  }
+  const hasNewDeadline =
+    duplicate.dueDate !== null || (stored.dueDate === null && duplicate.dueText !== null);
+  const { dueDate, dueText } = hasNewDeadline ? duplicate : stored;
+  return {
+    ...stored,
+    assignee: duplicate.assignee ?? stored.assignee,
+    dueDate,
+    dueText,
+    sourceUtteranceSeq: duplicate.sourceUtteranceSeq,
+  };
+}
