@@ -1,0 +1,27 @@
+import common from './common.json';
+import format from './format.json';
+import live from './live.json';
+import meetings from './meetings.json';
+import search from './search.json';
+import settings from './settings.json';
+import share from './share.json';
+import summary from './summary.json';
+import todos from './todos.json';
+import transcript from './transcript.json';
+import validation from './validation.json';
+import wrapUp from './wrapUp.json';
+
+export const english = {
+  common,
+  format,
+  live,
+  meetings,
+  search,
+  settings,
+  share,
+  summary,
+  todos,
+  transcript,
+  validation,
+  wrapUp,
+};
