@@ -1,0 +1,164 @@
+import uuid from 'react-native-uuid';
+
+import { deleteOverlappingSummaries, listSummaryRanges } from 'database/chunkSummaryRepository';
+import { deleteJob, listJobs, saveJob } from 'database/jobRepository';
+import { getMeeting } from 'database/meetingRepository';
+import { getTranscriptLength, listUtterances } from 'database/utteranceRepository';
+import {
+  findUncoveredRanges,
+  MAX_FULL_TRANSCRIPT_LENGTH,
+  type SeqRange,
+  splitIntoChunks,
+} from 'domain/chunking';
+import { isInProgress, type Meeting } from 'domain/meeting';
+import { isRefused, isSkipped, type JobKind, type PendingAnalysis } from 'domain/pendingAnalysis';
+import type { ServiceContext } from 'services/serviceContext';
+
+function addJob(
+  { clock, database }: ServiceContext,
+  meetingId: string,
+  kind: JobKind,
+  range: SeqRange,
+): void {
+  saveJob(database, {
+    id: uuid.v4(),
+    meetingId,
+    kind,
+    fromSeq: range.fromSeq,
+    toSeq: range.toSeq,
+    attempts: 0,
+    nextAttemptAt: clock.getCurrentTime().toISOString(),
+    lastFailure: null,
+  });
+}
+
+/** Puts new utterances into TODO chunks. A backlog extends the last chunk unless it is in flight. */
+export function planTodoChunks(
+  context: ServiceContext,
+  meetingId: string,
+  activeJobId?: string,
+): void {
+  const { database } = context;
+  const meeting = getMeeting(database, meetingId);
+  const lastChunk = listJobs(database, meetingId).findLast(
+    job => job.kind === 'todoChunk' && job.toSeq > meeting.lastAnalyzedUtteranceSeq,
+  );
+  const isExtendable = lastChunk && lastChunk.id !== activeJobId && !isRefused(lastChunk);
+  const lastPlannedSeq = lastChunk?.toSeq ?? meeting.lastAnalyzedUtteranceSeq;
+  const utterances = listUtterances(database, meetingId, {
+    fromSeq: isExtendable ? lastChunk.fromSeq : lastPlannedSeq + 1,
+    toSeq: meeting.lastUtteranceSeq,
+  });
+  splitIntoChunks(utterances).forEach((range, index) => {
+    if (isExtendable && index === 0) {
+      saveJob(database, { ...lastChunk, ...range });
+    } else {
+      addJob(context, meetingId, 'todoChunk', range);
+    }
+  });
+}
+
+export function planWrapUp(context: ServiceContext, meetingId: string): void {
+  const { database } = context;
+  listJobs(database, meetingId)
+    .filter(job => job.kind === 'wrapUp' || isSkipped(job))
+    .forEach(job => deleteJob(database, job.id));
+  const toSeq = getMeeting(database, meetingId).lastUtteranceSeq;
+  addJob(context, meetingId, 'wrapUp', { fromSeq: 1, toSeq });
+}
+
+function listSummarizedOrPlannedRanges(
+  { database }: ServiceContext,
+  meetingId: string,
+): SeqRange[] {
+  const summaryJobs = listJobs(database, meetingId).filter(job => job.kind === 'chunkSummary');
+  return [...listSummaryRanges(database, meetingId), ...summaryJobs];
+}
+
+function listUnsummarizedChunks(context: ServiceContext, meeting: Meeting): SeqRange[] {
+  const coveredRanges = listSummarizedOrPlannedRanges(context, meeting.id);
+  return findUncoveredRanges(coveredRanges, meeting.lastUtteranceSeq).flatMap(range =>
+    splitIntoChunks(listUtterances(context.database, meeting.id, range)),
+  );
+}
+
+/**
+ * Once a transcript needs summaries, plans one for every chunk that lacks it, except the chunk at
+ * the end of the transcript, which the wrap-up request carries verbatim.
+ */
+export function planChunkSummaries(context: ServiceContext, meeting: Meeting): void {
+  const { database } = context;
+  if (!isInProgress(meeting) && listJobs(database, meeting.id).length === 0) {
+    return;
+  }
+  const coveredRanges = listSummarizedOrPlannedRanges(context, meeting.id);
+  if (
+    coveredRanges.length === 0 &&
+    getTranscriptLength(database, meeting.id) <= MAX_FULL_TRANSCRIPT_LENGTH
+  ) {
+    return;
+  }
+  const chunks = listUnsummarizedChunks(context, meeting);
+  const lastSeq = Math.max(...[...coveredRanges, ...chunks].map(range => range.toSeq));
+  chunks
+    .filter(chunk => chunk.toSeq < lastSeq)
+    .forEach(chunk => addJob(context, meeting.id, 'chunkSummary', chunk));
+}
+
+function getEnclosingRange(ranges: SeqRange[]): SeqRange {
+  return {
+    fromSeq: Math.min(...ranges.map(range => range.fromSeq)),
+    toSeq: Math.max(...ranges.map(range => range.toSeq)),
+  };
+}
+
+/**
+ * Plans jobs that make the request of `job` smaller: summaries of its utterances, or else a merge
+ * of each half of its summaries. Returns false if the request cannot be split.
+ */
+export function splitJob(context: ServiceContext, job: PendingAnalysis): boolean {
+  const { database } = context;
+  if (job.kind === 'todoChunk' || job.kind === 'chunkSummary') {
+    return false;
+  }
+  const summaryRanges = listSummaryRanges(database, job.meetingId).filter(
+    range => range.fromSeq >= job.fromSeq && range.toSeq <= job.toSeq,
+  );
+  const chunks =
+    job.kind === 'wrapUp'
+      ? listUnsummarizedChunks(context, getMeeting(database, job.meetingId))
+      : [];
+  if (summaryRanges.length + chunks.length <= 1) {
+    return false;
+  }
+  if (chunks.length > 0) {
+    chunks.forEach(chunk => addJob(context, job.meetingId, 'chunkSummary', chunk));
+    return true;
+  }
+  const middleIndex = Math.ceil(summaryRanges.length / 2);
+  const halves = [summaryRanges.slice(0, middleIndex), summaryRanges.slice(middleIndex)];
+  const mergeableHalves = halves.filter(half => half.length > 1);
+  mergeableHalves.forEach(half =>
+    addJob(context, job.meetingId, 'summaryMerge', getEnclosingRange(half)),
+  );
+  return mergeableHalves.length > 0;
+}
+
+/** Discards the summaries of the utterance at `seq`, and any response to a request that has it. */
+export function invalidateUtterance(
+  { database }: ServiceContext,
+  meetingId: string,
+  seq: number,
+): void {
+  deleteOverlappingSummaries(database, meetingId, { fromSeq: seq, toSeq: seq });
+  const affectedJobs = listJobs(database, meetingId).filter(
+    job => job.fromSeq <= seq && seq <= job.toSeq,
+  );
+  for (const job of affectedJobs) {
+    deleteJob(database, job.id);
+    if (job.kind === 'todoChunk' || job.kind === 'wrapUp') {
+      // A response finds its job by id, so with a new id the request is built and sent again.
+      saveJob(database, { ...job, id: uuid.v4() });
+    }
+  }
+}
