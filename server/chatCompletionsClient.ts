@@ -57,7 +57,7 @@ export function createChatCompletionsClient(config: ModelConfig): ModelClient {
   const { baseUrl, modelName, apiKey, maxTokens = DEFAULT_MAX_TOKENS } = config;
   const httpClient = axios.create({
     baseURL: baseUrl,
-    headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
+    headers: { 'Content-Type': 'application/json', Authorization: apiKey && `Bearer ${apiKey}` },
     maxContentLength: MAX_RESPONSE_BYTES,
     // Transcripts go to baseUrl and to no other host.
     maxRedirects: 0,
@@ -81,7 +81,9 @@ export function createChatCompletionsClient(config: ModelConfig): ModelClient {
         max_tokens: maxTokens,
         temperature: TEMPERATURE,
       };
-      const response = await httpClient.post('/chat/completions', body, { signal }).catch(error => {
+      // axios deep-copies an object body, including the schema, but sends a Buffer as it is.
+      const data = Buffer.from(JSON.stringify(body));
+      const response = await httpClient.post('/chat/completions', data, { signal }).catch(error => {
         // An axios error holds the request body and the API key, so only its code is kept.
         throw new EndpointError(
           'model_unavailable',

@@ -9,7 +9,10 @@ async function startServer(): Promise<void> {
     modelClient: createChatCompletionsClient(model),
   });
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, () => server.close());
+    process.on(signal, () => {
+      server.log.info({ signal }, 'Closing after the requests in flight');
+      void server.close();
+    });
   }
   await server.listen({ host, port });
 }

@@ -40,6 +40,10 @@ export function getWeekStart(date: CalendarDate, weekOffset = 0): CalendarDate {
   return addDays(date, weekOffset * 7 + MONDAY - getIsoWeekday(date));
 }
 
+export function getYearStart(year: number): CalendarDate {
+  return `${year}-01-01`;
+}
+
 export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
   return addMonths(`${date.slice(0, 7)}-01`, monthOffset);
 }

@@ -18,6 +18,8 @@ import {
   getNthWeekday,
   getQuarterLastMonth,
   getWeekStart,
+  getYear,
+  getYearStart,
 } from './dateArithmetic';
 import { normalizeEnglish } from './normalizeEnglish';
 import {
@@ -30,7 +32,9 @@ import {
   getWeekdayReadings,
   getWeekEndReadings,
   getWeekStartReadings,
+  restrictToDayOfMonth,
   restrictToWeekday,
+  shiftReadings,
 } from './readings';
 import { compileRules, type Readings, type Rule } from './ruleTable';
 
@@ -66,6 +70,9 @@ const MONTH = `((?:this |next |following |coming )?month|month after next|${MONT
 const DAY = '(\\d{1,2})(?:th)?';
 const COUNT = '(?:(?:over )?next |coming |after )?(\\d{1,3})';
 
+const EVENT =
+  '(?:(?:client|customer|team|board|weekly|status) )?(?:meeting|call|sync|session|check|stand ?up|review|demo|kick ?off|presentation|workshop|launch|release)';
+const PHRASE_WITH_MONTH = `.*\\b(?:${MONTH_PATTERNS.join('|')})\\b.*`;
 const FROM_NOW = '(?: time| from now| hence| out)?';
 
 function parseWeekday(name: string): number {
@@ -99,10 +106,6 @@ function getWeekdayInWeek(today: CalendarDate, weekOffset: number, weekday: stri
   return getComingWeekday(getWeekStart(today, weekOffset), parseWeekday(weekday));
 }
 
-function shiftReadings(readings: Readings, dayOffsets: number[]): Readings {
-  return readings.flatMap(date => (date ? getOffsetReadings(date, dayOffsets) : [null]));
-}
-
 /** chrono-node also matches substrings, so only a match of the whole phrase is used. */
 function parseDateWithYear(phrase: string): Readings {
   const [result] = chrono.parse(phrase);
@@ -119,12 +122,12 @@ function parseDateWithYear(phrase: string): Readings {
 const VAGUE_RULES: Rule[] = [
   ['|some ?time|any ?time', () => [null]],
   ['(?:over )?(?:a |next )?(?:few|several|coming) (?:days|weeks|months)', () => [null]],
-  ['(?:before )?(?:our )?next (?:time|meeting|call|sync|session|check|stand ?up)', () => [null]],
+  [`(?:before )?(?:our )?next (?:time|${EVENT})`, () => [null]],
 ];
 
 const DAY_RULES: Rule[] = [
-  ['today|same day|day', today => [today]],
-  ['tomorrow|overnight', today => [addDays(today, 1)]],
+  ['today', today => [today]],
+  ['(?:this time |same time )?tomorrow|overnight', today => [addDays(today, 1)]],
   ['morning', today => [addDays(today, 1), today]],
   ['day after tomorrow', today => [addDays(today, 2)]],
   ['next business day', today => [addBusinessDays(today, 1)]],
@@ -181,6 +184,7 @@ const WEEKDAY_RULES: Rule[] = [
     (today, weekday) =>
       getOffsetReadings(getComingWeekday(addDays(today, 1), parseWeekday(weekday)), [7, 14]),
   ],
+  [`${WEEKDAY} next`, (today, weekday) => parsePhrase(`next ${weekday}`, today)],
   [`${WEEKDAY} week`, (today, weekday) => shiftReadings(parsePhrase(weekday, today), [7])],
   [
     `${WEEKDAY} ${WEEK}`,
@@ -205,6 +209,7 @@ const WEEK_RULES: Rule[] = [
   [`mid ${WEEK}`, (today, week) => [null, ...getMidweekReadings(parseWeek(today, week))]],
   [`(?:late )?${WEEK}`, (today, week) => [null, getComingWeekday(parseWeek(today, week), FRIDAY)]],
   ['before (?:weekend|next week)', today => getWeekEndReadings(getWeekStart(today))],
+  ['(?:this|next) week (\\d{1,2})th', (today, day) => [getComingDayOfMonth(today, Number(day))]],
   ['after (?:this )?weekend', today => [getWeekStart(today, 1)]],
   [
     '(?:over |end )?((?:this |next )?weekend)',
@@ -296,11 +301,32 @@ const DATE_RULES: Rule[] = [
 
 /** Rules that modify another phrase. They match broadly, so they come last. */
 const COMPOUND_RULES: Rule[] = [
+  [
+    `(${PHRASE_WITH_MONTH}) (20\\d\\d)`,
+    (_today, rest, year) => parsePhrase(rest, getYearStart(Number(year))),
+  ],
+  [
+    `(${PHRASE_WITH_MONTH}) next year`,
+    (today, rest) => parsePhrase(rest, getYearStart(getYear(today) + 1)),
+  ],
   ['(?:some|any) ?time (.+)', (today, rest) => parsePhrase(rest, today).slice(0, 1)],
+  [
+    `(?:before )?(?:our )?(?!.* (?:days?|weeks?|hours?) )(.+) ${EVENT}`,
+    (today, day) => parsePhrase(day, today),
+  ],
+  [`(?:before )?(?:our )?${EVENT} (.+)`, (today, day) => parsePhrase(day, today)],
   ['before (end .+|.+ end)', (today, rest) => parsePhrase(rest, today)],
   ['before (.+)', (today, rest) => shiftReadings(parsePhrase(rest, today), [-1, 0])],
   ['(?!end)(.+) end', (today, period) => parsePhrase(`end ${period}`, today)],
   ['(?:end|early|late) (.+)', (today, rest) => parsePhrase(rest, today)],
+  [
+    `${COUNT} days? before (.+)`,
+    (today, count, rest) => shiftReadings(parsePhrase(rest, today), [-Number(count)]),
+  ],
+  [
+    `${COUNT} weeks? before (.+)`,
+    (today, count, rest) => shiftReadings(parsePhrase(rest, today), [-Number(count) * 7]),
+  ],
   ['(.+) from today', (today, duration) => parsePhrase(duration, today)],
   [
     `${COUNT} days? (?:from|after) (.+)`,
@@ -317,6 +343,10 @@ const COMPOUND_RULES: Rule[] = [
   [
     `(.+) ${WEEKDAY}`,
     (today, rest, weekday) => restrictToWeekday(parsePhrase(rest, today), parseWeekday(weekday)),
+  ],
+  [
+    '(.+) (\\d{1,2})th',
+    (today, rest, day) => restrictToDayOfMonth(parsePhrase(rest, today), Number(day)),
   ],
   ['(.*\\b20\\d\\d|20\\d\\d[-./].+|\\d+/\\d+/\\d+)', (_today, date) => parseDateWithYear(date)],
 ];

@@ -17,6 +17,7 @@ import {
   getQuarterLastMonth,
   getWeekStart,
   getYear,
+  getYearStart,
 } from './dateArithmetic';
 import { normalizeJapanese } from './normalizeJapanese';
 import {
@@ -29,7 +30,9 @@ import {
   getWeekdayReadings,
   getWeekEndReadings,
   getWeekStartReadings,
+  restrictToDayOfMonth,
   restrictToWeekday,
+  shiftReadings,
 } from './readings';
 import { compileRules, type Readings, type Rule } from './ruleTable';
 
@@ -44,6 +47,8 @@ const MONTH = '(今|来|再来|1[0-2]|0?[1-9])月';
 const DAY = '(\\d{1,2})日';
 const COUNT = '(?:今日から|今から|これから|あと|ここ)?(\\d{1,3})';
 
+const EVENT =
+  '(?:定例会?議?|会議|打ち?合わ?せ|ミーティング|mtg|レビュー|商談|訪問|プレゼン|デモ|リリース|キックオフ)前?';
 const LATER = '(?:ほど|程度|くらい|ぐらい)?(?:後|以内|先|中|あれば)?';
 
 function parseWeekday(name: string): number {
@@ -63,14 +68,14 @@ function parseMonth(today: CalendarDate, month: string): CalendarDate {
 }
 
 function parsePhraseInYear(phrase: string, year: number): Readings {
-  return parsePhrase(phrase, `${year}-01-01`);
+  return parsePhrase(phrase, getYearStart(year));
 }
 
 // Rules match the output of normalizeJapanese, which has no の or まで, and 中 for いっぱい.
 const VAGUE_RULES: Rule[] = [
   ['|.+次第', () => [null]],
   [`数(?:日|週間|か月)${LATER}`, () => [null]],
-  ['今度|次回?(?:定例会?|会議|打ち?合わ?せ|ミーティング|mtg)?前?', () => [null]],
+  [`(?:今度|次回?)(?:${EVENT})?`, () => [null]],
 ];
 
 const DAY_RULES: Rule[] = [
@@ -86,7 +91,11 @@ const DAY_RULES: Rule[] = [
 ];
 
 const DATE_RULES: Rule[] = [
-  [`${DAY}中?`, (today, day) => [getComingDayOfMonth(today, Number(day))]],
+  [`年明け${DAY}`, (today, day) => [getComingDate(today, 1, Number(day))]],
+  [
+    `(?:今週|来週|再来週|週明け)?${DAY}中?`,
+    (today, day) => [getComingDayOfMonth(today, Number(day))],
+  ],
   [
     '(\\d{1,2})[月/](\\d{1,2})日?',
     (today, month, day) => [getComingDate(today, Number(month), Number(day))],
@@ -134,6 +143,7 @@ const WEEKDAY_RULES: Rule[] = [
 const WEEK_RULES: Rule[] = [
   ['週[末内]', today => getWeekEndReadings(getWeekStart(today))],
   [`${WEEK}(?:週?末|中|内)`, (today, week) => getWeekEndReadings(parseWeek(today, week))],
+  ['(?:今週)?土日', today => getOffsetReadings(getWeekStart(today), [6, 5])],
   ['週明け頭?|週頭', today => [getWeekStart(today, 1)]],
   [`${WEEK}週?(?:明け|頭)`, (today, week) => getWeekStartReadings(parseWeek(today, week))],
   [`${WEEK}前半`, (today, week) => [null, ...getOffsetReadings(parseWeek(today, week), [1, 2])]],
@@ -200,7 +210,25 @@ const COMPOUND_RULES: Rule[] = [
     (today, year, rest) => parsePhraseInYear(rest, getYear(today) + OFFSET_PREFIXES.indexOf(year)),
   ],
   ['来年[末中]', today => parsePhraseInYear('年末', getYear(today) + 1)],
-  ['(.+)中', (today, rest) => parsePhrase(rest, today)],
+  [`(.+?)(?:中|${EVENT})`, (today, rest) => parsePhrase(rest, today)],
+  ['(.+)前日', (today, rest) => shiftReadings(parsePhrase(rest, today), [-1])],
+  ['(.+)翌日', (today, rest) => shiftReadings(parsePhrase(rest, today), [1])],
+  [
+    `(.+?)${DAY}前`,
+    (today, rest, count) => shiftReadings(parsePhrase(rest, today), [-Number(count)]),
+  ],
+  [
+    '(.+?)(\\d)週間前',
+    (today, rest, count) => shiftReadings(parsePhrase(rest, today), [-Number(count) * 7]),
+  ],
+  [
+    `(.+)から(\\d)週間${LATER}`,
+    (today, rest, count) => shiftReadings(parsePhrase(rest, today), [Number(count) * 7]),
+  ],
+  [
+    `(.+?)${DAY}`,
+    (today, rest, day) => restrictToDayOfMonth(parsePhrase(rest, today), Number(day)),
+  ],
   [
     `(.+)${WEEKDAY}`,
     (today, rest, weekday) => restrictToWeekday(parsePhrase(rest, today), parseWeekday(weekday)),

@@ -49,17 +49,18 @@ const VAGUE_PHRASES = [
 
 const TIMES_OF_DAY = [
   '\\d{1,2}(?:[:.]\\d\\d| 15| 30| 45)? ?(?:[ap] ?m|o ?clock)',
-  '\\d{1,2}:\\d\\d',
+  '\\d{1,2}(?::\\d\\d| 15| 30| 45)|(?:half|(?:a )?quarter) (?:past|to) \\d{1,2}',
   'at \\d{1,2}(?: 15| 30| 45)?(?![:.\\d]| ?(?:\\d|[ap] ?m|o ?clock))',
-  '(?:by|before) (?:1[0-2]|\\d)(?=$| (?:on |today|tomorrow))',
+  '(?:by|before) (?:1[0-2]|\\d)(?=$| (?:on |in the |this (?:morning|afternoon|evening)|today|tomorrow))',
   '(?:this |early |late |mid )?(?:afternoon|evening|night)|this morning',
-  'noon|midday|midnight|(?:after )?lunch(?: ?time)?',
+  '[ap] ?m|noon|midday|midnight|(?:after )?lunch(?: ?time)?',
   '(?:end|close|start) of (?:the )?(?:business day|business(?! week)|day(?! after)|play)',
-  'eod|eob|cob|cop',
+  'eod|eob|cob|cop|before \\w+ (?:leaves?|go(?:es)? home|(?:log|sign)s? off)',
 ];
 
 const QUALIFIERS = [
-  'not? later than|on or before|at (?:the )?(?:very )?(?:latest|most)|latest|tops|max',
+  'not? later than|on or before|at (?:the )?(?:very |absolute )?(?:latest|most)|latest|tops|max',
+  'in time for|between now and',
   'by|on|at|in|within|inside|during|for|until|till|til|through|up to|due|deadline(?: is)?|of|the',
   'around|about|roughly|or so|ideally|hopefully|preferably|probably|maybe|definitely|please',
   'sharp|[ecmp][sd]?t|jst|utc|gmt|cet|(?:eastern|central|pacific|local|our|your|their)(?: time)?',
@@ -81,6 +82,8 @@ const WORDING_REPLACEMENTS: Replacement[] = [
   [/\b([2-9])0 ([1-9](?:th)?)\b(?!:| ?[ap] ?m)/g, '$1$2'],
   [/\b1th thing\b/g, 'morning'],
   [/\b(?:prior to|ahead of)\b/g, 'before'],
+  [/\bwithin the day\b/g, 'today'],
+  [/\bthe (day|week) before\b/g, '1 $1 before'],
   [/\b(?:a|1) fortnight\b/g, '2 weeks'],
   [/\b(?:an?|(?:within|in|over) the next) (hour|day|business day|week|month|year)\b/g, '1 $1'],
   [
@@ -89,7 +92,7 @@ const WORDING_REPLACEMENTS: Replacement[] = [
   ],
 ];
 
-const TIME_OF_DAY_REGEX = createWordsRegex(TIMES_OF_DAY);
+const TIME_OF_DAY_REGEX = createWordsRegex([`(?:before (?:the )?)?(?:${TIMES_OF_DAY.join('|')})`]);
 const MORNING_REGEX = createWordsRegex(['(?:early |late |mid )?morning']);
 const IGNORED_WORDS_REGEX = createWordsRegex([...VAGUE_PHRASES, ...QUALIFIERS]);
 
@@ -110,6 +113,7 @@ export function normalizeEnglish(text: string): string {
     return dayPhrase;
   }
   const isNextMorning = withoutMorning !== withoutTime && !phrase.includes('this morning');
-  // "Before noon on Friday" is due on Friday.
-  return dayPhrase.replace(/^before\b ?| before$/, '') || (isNextMorning ? 'morning' : 'today');
+  // "Before Friday afternoon" is due on Friday.
+  const dueDay = phrase.startsWith('before') ? dayPhrase.replace(/^before ?/, '') : dayPhrase;
+  return dueDay || (isNextMorning ? 'morning' : 'today');
 }

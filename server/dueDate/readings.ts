@@ -16,6 +16,10 @@ export function getOffsetReadings(date: CalendarDate, dayOffsets: number[]): Rea
   return dayOffsets.map(dayOffset => addDays(date, dayOffset));
 }
 
+export function shiftReadings(readings: Readings, dayOffsets: number[]): Readings {
+  return readings.flatMap(date => (date ? getOffsetReadings(date, dayOffsets) : [null]));
+}
+
 /** The time of the meeting is unknown, so half a day or more may cross midnight. */
 export function getHourReadings(today: CalendarDate, hourCount: number): Readings {
   return getOffsetReadings(today, [Math.floor(hourCount / 24), Math.round(hourCount / 24)]);
@@ -60,4 +64,9 @@ export function restrictToWeekday(readings: Readings, isoWeekday: number): Readi
     return [];
   }
   return [readings.find(date => date && getIsoWeekday(date) === isoWeekday) ?? null];
+}
+
+/** Keeps the reading that falls on `day` of a month, as in "tomorrow, the 10th". */
+export function restrictToDayOfMonth(readings: Readings, day: number): Readings {
+  return readings.filter(date => date && Number(date.slice(8)) === day);
 }
