@@ -1,4 +1,4 @@
-export type ModelRequest = {
+type ModelRequest = {
   systemPrompt: string;
   /** The analysis request as JSON. It is the only part that holds users' text. */
   userPrompt: string;
