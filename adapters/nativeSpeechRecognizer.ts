@@ -126,6 +126,8 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
     // iOS starts asynchronously, so stop() or abort() can finish first and leave the microphone on.
     if (isStopRequested) {
       abort();
+    } else {
+      emit({ type: 'start' });
     }
   });
   speechModule.addListener('result', ({ isFinal, results }) =>

@@ -14,12 +14,15 @@ export type SpeechErrorCode =
   | 'other';
 
 export type SpeechEvent =
+  /** The microphone is on. */
+  | { type: 'start' }
   | { type: 'partial'; text: string }
   /** `text` is empty when the platform's final result has no transcript. */
   | { type: 'final'; text: string }
   /** `level` is the microphone's input level, from 0 to 1. */
   | { type: 'level'; level: number }
   | { type: 'error'; code: SpeechErrorCode }
+  /** Can be emitted twice for one session. */
   | { type: 'end' };
 
 export type RecognitionOptions = {

@@ -57,13 +57,18 @@ export function createTranscriptionService(
   /** Null when no further session should start. */
   let options: RecognitionOptions | null = null;
   let phase: SessionPhase = 'closed';
-  let session = { startMs: 0, hasResult: false, hasError: false };
+  let session = { startMs: 0, hasStarted: false, hasResult: false, hasError: false };
   let consecutiveErrorCount = 0;
 
   function openSession(): void {
     if (options) {
       phase = 'open';
-      session = { startMs: clock.getMonotonicMs(), hasResult: false, hasError: false };
+      session = {
+        startMs: clock.getMonotonicMs(),
+        hasStarted: false,
+        hasResult: false,
+        hasError: false,
+      };
       phaseTimer.schedule(abortSession, STALL_TIMEOUT_MS);
       recognizer.start(options);
     }
@@ -121,6 +126,13 @@ export function createTranscriptionService(
     }
   }
 
+  function handleEnd(): void {
+    const isRepeatedEndOfPreviousSession = phase === 'open' && !session.hasStarted;
+    if (!isRepeatedEndOfPreviousSession) {
+      closeSession();
+    }
+  }
+
   function handleError(code: SpeechErrorCode): void {
     const pauseReason = PAUSE_REASONS_BY_ERROR[code];
     if (pauseReason) {
@@ -148,6 +160,9 @@ export function createTranscriptionService(
       phaseTimer.schedule(abortSession, STALL_TIMEOUT_MS);
     }
     switch (event.type) {
+      case 'start':
+        session.hasStarted = true;
+        return;
       case 'partial':
         return handlePartial(event.text);
       case 'final':
@@ -158,7 +173,7 @@ export function createTranscriptionService(
       case 'error':
         return handleError(event.code);
       case 'end':
-        return closeSession();
+        return handleEnd();
     }
   }
 
