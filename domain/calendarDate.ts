@@ -5,8 +5,10 @@ export type CalendarDate = string;
 
 export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
+const DAY_MS = 86_400_000;
+
 export function isCalendarDate(text: string): boolean {
-  return moment.utc(text, CALENDAR_DATE_FORMAT, true).isValid();
+  return !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 }
 
 /** Returns the day that `time` falls on in the local time zone. */
@@ -20,12 +22,13 @@ export function toLocalTime(date: CalendarDate, hour = 0): Date {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return moment.utc(date, CALENDAR_DATE_FORMAT).add(dayCount, 'days').format(CALENDAR_DATE_FORMAT);
+  // A date without a time parses as UTC, where every day has the same length.
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getIsoWeekday(date: CalendarDate): number {
-  return moment.utc(date, CALENDAR_DATE_FORMAT).isoWeekday();
+  return new Date(date).getUTCDay() || 7;
 }
 
 /** Returns the first day on or after `date` that has `isoWeekday`. */

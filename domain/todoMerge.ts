@@ -16,7 +16,7 @@ export function validateExtractedTodos(
       text: truncateText(toSingleLine(todo.text), MAX_TODO_LENGTH),
       assignee: resolveAssignee(todo.assignee, request.meeting.participants, sentText),
       dueDate: todo.dueDate,
-      dueText: toSingleLine(todo.dueText ?? '') || null,
+      dueText: truncateText(toSingleLine(todo.dueText ?? ''), MAX_TODO_LENGTH) || null,
       sourceUtteranceSeq:
         sentUtterances.find(({ seq }) => seq === todo.sourceUtteranceSeq)?.seq ?? null,
     }))
