@@ -1,4 +1,5 @@
 export const GUTTER = 16;
+export const SHEET_GUTTER = 20;
 export const CARD_GAP = 10;
 export const MIN_TOUCH_SIZE = 44;
 export const RADIUS = { input: 14, card: 16, sheet: 24, pill: 999 };

@@ -29,6 +29,7 @@ function replaceVariants(
   return {
     meta: {
       ...component.meta,
+      parameters: { ...component.meta.parameters, lineHeight: { type: 'number' } },
       appearances: { default: { default: true } },
       variantGroups: Object.fromEntries(declarations),
     },

@@ -3,6 +3,7 @@ import moment from 'moment';
 import 'moment/locale/ja';
 
 import type { CalendarDate } from 'domain/calendarDate';
+import type { Meeting } from 'domain/meeting';
 import type { english } from 'i18n/language/en/translation';
 
 // Importing a locale also makes it the default.
@@ -49,6 +50,20 @@ export function formatDuration(t: TFunction, seconds: number): string {
   return minutes === 0
     ? t('format.duration.hours', { hours })
     : t('format.duration.hoursMinutes', { hours, minutes });
+}
+
+/** The meeting's type, start and duration on one line. */
+export function formatMeetingDetails(
+  t: TFunction,
+  meeting: Meeting,
+  style: DayStyle,
+  today: CalendarDate,
+): string {
+  return [
+    t(`meetings.type.${meeting.type}`),
+    formatDay(t, meeting.startedAt, style, today),
+    formatDuration(t, meeting.durationSec),
+  ].join(' · ');
 }
 
 /** Formats as 04:05, or as 1:04:05 from one hour. */

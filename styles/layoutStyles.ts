@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { CARD_GAP } from 'constants/layout';
+import { CARD_GAP, GUTTER } from 'constants/layout';
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
@@ -10,6 +10,7 @@ export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   stack: { gap: CARD_GAP },
+  scrollContent: { paddingHorizontal: GUTTER, paddingBottom: 24 },
   centeredText: { textAlign: 'center' },
   tabularText: { fontVariant: ['tabular-nums'] },
   struckText: { textDecorationLine: 'line-through' },

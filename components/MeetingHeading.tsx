@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from 'components/AppText';
+import type { CalendarDate } from 'domain/calendarDate';
+import type { Meeting } from 'domain/meeting';
+import { formatMeetingDetails } from 'i18n/format';
+
+export default function MeetingHeading({
+  meeting,
+  today,
+}: {
+  meeting: Meeting;
+  today: CalendarDate;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" category="title">
+        {meeting.title}
+      </AppText>
+      <AppText category="caption" tone="hint">
+        {formatMeetingDetails(t, meeting, 'weekdayDayTime', today)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 3, paddingHorizontal: 4, paddingTop: 4, paddingBottom: 12 },
+});

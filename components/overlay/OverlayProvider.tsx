@@ -1,0 +1,97 @@
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import BottomSheet from 'components/overlay/BottomSheet';
+import DiscardQuestion from 'components/overlay/DiscardQuestion';
+import {
+  OverlayContext,
+  type OverlayControls,
+  SnackbarContext,
+  type SnackbarMessage,
+} from 'components/overlay/overlayContext';
+import { layoutStyles } from 'styles/layoutStyles';
+
+const SNACKBAR_DURATION_MS = 7000;
+
+type Sheet = {
+  key: number;
+  content: ReactElement;
+  isOpen: boolean;
+  /** Set while the user is asked whether to discard the draft in `content`. */
+  onDiscard?: () => void;
+};
+
+/** Owns the app's one sheet and one snackbar. iOS cannot present a modal while another closes. */
+export default function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [sheet, setSheet] = useState<Sheet | null>(null);
+  const [snackbar, setSnackbar] = useState<SnackbarMessage | null>(null);
+  const hasDraftRef = useRef(false);
+
+  const controls = useMemo((): OverlayControls => {
+    function closeSheet(): void {
+      Keyboard.dismiss();
+      setSheet(current => current && { ...current, isOpen: false });
+    }
+    return {
+      openSheet: content => {
+        Keyboard.dismiss();
+        hasDraftRef.current = false;
+        // The sheet's action could invalidate the snackbar's Undo.
+        setSnackbar(null);
+        setSheet(current => ({ key: (current?.key ?? 0) + 1, content, isOpen: true }));
+      },
+      closeSheet,
+      dismissSheet: onClosed => {
+        const onDiscard = (): void => {
+          closeSheet();
+          onClosed?.();
+        };
+        if (hasDraftRef.current) {
+          Keyboard.dismiss();
+          setSheet(current => current && { ...current, onDiscard });
+        } else {
+          onDiscard();
+        }
+      },
+      setSheetHasDraft: hasDraft => {
+        hasDraftRef.current = hasDraft;
+      },
+      showSnackbar: setSnackbar,
+    };
+  }, []);
+
+  useEffect(() => {
+    if (snackbar) {
+      const timeout = setTimeout(() => setSnackbar(null), SNACKBAR_DURATION_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [snackbar]);
+
+  function keepEditing(): void {
+    setSheet(current => current && { ...current, onDiscard: undefined });
+  }
+
+  return (
+    <OverlayContext value={controls}>
+      <SnackbarContext value={snackbar}>
+        <View aria-hidden={sheet?.isOpen} style={layoutStyles.fill}>
+          {children}
+        </View>
+      </SnackbarContext>
+      {sheet && (
+        <BottomSheet
+          isOpen={sheet.isOpen}
+          onDismiss={sheet.onDiscard ? keepEditing : () => controls.dismissSheet()}
+          onClosed={() => setSheet(null)}
+        >
+          <View key={sheet.key} style={sheet.onDiscard ? layoutStyles.hidden : layoutStyles.shrink}>
+            {sheet.content}
+          </View>
+          {sheet.onDiscard && (
+            <DiscardQuestion onDiscard={sheet.onDiscard} onKeepEditing={keepEditing} />
+          )}
+        </BottomSheet>
+      )}
+    </OverlayContext>
+  );
+}
