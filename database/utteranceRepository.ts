@@ -62,7 +62,7 @@ export function searchUtterances(
   database: Database,
   meetingId: string,
   terms: string[],
-  limit: number,
+  limit = Number.MAX_SAFE_INTEGER,
 ): Utterance[] {
   const termConditions = terms.map(() => 'AND instr(searchText, ?)').join(' ');
   return selectUtterances(database, `WHERE meetingId = ? ${termConditions} ORDER BY seq LIMIT ?`, [

@@ -12,7 +12,11 @@ import {
   listTodos,
   type OpenTodoCounts,
 } from 'database/todoRepository';
-import { hasUtterances, listLatestUtterances, listUtterances } from 'database/utteranceRepository';
+import {
+  hasUtterances,
+  listLatestUtterances,
+  searchUtterances,
+} from 'database/utteranceRepository';
 import { getWrapUp } from 'database/wrapUpRepository';
 import type { AnalysisFailure } from 'domain/analysisFailure';
 import type { CalendarDate } from 'domain/calendarDate';
@@ -27,6 +31,7 @@ import { getSettings } from 'services/settingsService';
 import type { Query } from 'stores/queryStore';
 
 type MeetingKey = { meetingId: string };
+export type MeetingEntry = { meeting: Meeting; progress: Progress };
 export type TodoEntry = { todo: Todo; meetingTitle: string };
 export type ExtractionState = { isChecking: boolean; failure: AnalysisFailure | null };
 
@@ -36,10 +41,7 @@ function addMeetingTitles(database: Database, todos: Todo[]): TodoEntry[] {
 
 export const settingsQuery: Query<null, Settings> = { tables: ['settings'], read: getSettings };
 
-export const meetingListQuery: Query<
-  { limit: number },
-  { meeting: Meeting; progress: Progress }[]
-> = {
+export const meetingListQuery: Query<{ limit: number }, MeetingEntry[]> = {
   tables: ['meetings', 'todos'],
   read: ({ database }, { limit }) => {
     const meetings = listMeetings(database, limit);
@@ -92,9 +94,10 @@ export const extractionStateQuery: Query<MeetingKey, ExtractionState> = {
   },
 };
 
-export const transcriptQuery: Query<MeetingKey, Utterance[]> = {
+/** Without terms, every utterance matches. */
+export const transcriptQuery: Query<MeetingKey & { terms: string[] }, Utterance[]> = {
   tables: ['utterances'],
-  read: ({ database }, { meetingId }) => listUtterances(database, meetingId),
+  read: ({ database }, { meetingId, terms }) => searchUtterances(database, meetingId, terms),
 };
 
 export const latestUtterancesQuery: Query<

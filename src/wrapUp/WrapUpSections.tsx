@@ -1,0 +1,93 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from 'components/AppText';
+import LinkButton from 'components/LinkButton';
+import PanelList, { type PanelSection } from 'components/PanelList';
+import TodoRow from 'components/todo/TodoRow';
+import type { Todo } from 'domain/todo';
+import type { WrapUp, WrapUpSection } from 'domain/wrapUp';
+import { useToday } from 'hooks/useRuntime';
+import useTodoActions from 'hooks/useTodoActions';
+import SectionHeader from 'src/wrapUp/SectionHeader';
+import useItemEditor from 'src/wrapUp/useItemEditor';
+import WrapUpItemRow from 'src/wrapUp/WrapUpItemRow';
+
+type Props = { wrapUp: WrapUp; todos: Todo[]; header: ReactElement; onStartFollowUp: () => void };
+
+/** Until a wrap-up has been generated, only the TODO list is displayed. */
+export default function WrapUpSections({
+  wrapUp,
+  todos,
+  header,
+  onStartFollowUp,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { openAddSheet, openEditSheet, toggleTodo } = useTodoActions();
+  const { addItem, editItem } = useItemEditor(wrapUp.meetingId);
+
+  function createSection(
+    section: WrapUpSection | 'todos',
+    rows: ReactElement[],
+    onAdd: () => void,
+  ): PanelSection {
+    const emptyRow = (
+      <AppText key="empty" category="callout" tone="hint" style={styles.emptyText}>
+        {t(`wrapUp.emptySection.${section}`)}
+      </AppText>
+    );
+    return {
+      key: section,
+      header: <SectionHeader section={section} itemCount={rows.length} onAdd={onAdd} />,
+      rows: rows.length > 0 ? rows : [emptyRow],
+    };
+  }
+
+  function createItemSection(section: WrapUpSection): PanelSection {
+    const rows = wrapUp[section].map((text, index) => (
+      <WrapUpItemRow
+        key={index}
+        text={text}
+        ordinal={section === 'nextAgenda' ? index + 1 : undefined}
+        onPress={() => editItem(section, index, text)}
+      />
+    ));
+    return createSection(section, rows, () => addItem(section));
+  }
+
+  const todoRows = todos.map(todo => (
+    <TodoRow key={todo.id} todo={todo} today={today} onEdit={openEditSheet} onToggle={toggleTodo} />
+  ));
+  const todoSection = createSection('todos', todoRows, () => openAddSheet(wrapUp.meetingId));
+  if (!wrapUp.generatedAt) {
+    return <PanelList header={header} sections={[todoSection]} />;
+  }
+
+  const agendaSection = createItemSection('nextAgenda');
+  agendaSection.rows.push(
+    <LinkButton
+      key="followUp"
+      icon={CornerDownRight}
+      title={t('wrapUp.followUp')}
+      onPress={onStartFollowUp}
+    />,
+  );
+  return (
+    <PanelList
+      header={header}
+      sections={[
+        createItemSection('decisions'),
+        createItemSection('pending'),
+        todoSection,
+        agendaSection,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyText: { paddingVertical: 12 },
+});
