@@ -1,0 +1,1 @@
+export const DEV_ANALYSIS_TOKEN = 'kimari-dev-token';
