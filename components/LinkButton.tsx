@@ -38,5 +38,5 @@ export default function LinkButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 11 },
 });

@@ -7,6 +7,8 @@ import type { CalendarDate } from 'domain/calendarDate';
 import type { Meeting } from 'domain/meeting';
 import { formatMeetingDetails } from 'i18n/format';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export default function MeetingHeading({
   meeting,
   today,
@@ -17,7 +19,10 @@ export default function MeetingHeading({
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
-      <AppText role="heading" category="title">
+      <AppText
+        role="heading"
+        category={meeting.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      >
         {meeting.title}
       </AppText>
       <AppText category="caption" tone="hint">

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import PanelRow from 'components/PanelRow';
-import { layoutStyles } from 'styles/layoutStyles';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 export type PanelSection = {
   key: string;
@@ -35,6 +35,7 @@ function toListItems({ key, header, rows }: PanelSection): ListItem[] {
 
 /** A virtualized list of titled panels. */
 export default function PanelList({ sections, header, footer, onEndReached }: Props): ReactElement {
+  const contentStyle = useEdgeToEdgeContentStyle();
   return (
     <FlashList
       data={sections.flatMap(toListItems)}
@@ -43,7 +44,7 @@ export default function PanelList({ sections, header, footer, onEndReached }: Pr
       renderItem={({ item }) => item.element}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      contentContainerStyle={layoutStyles.scrollContent}
+      contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}

@@ -25,7 +25,9 @@ export default function PlaceholderView({
   const isCompact = useIsCompactScreen();
   const isSpacious = variant === 'page' && !isCompact;
   return (
-    <View style={[styles.placeholder, isSpacious && styles.spacious]}>
+    <View
+      style={[styles.placeholder, variant === 'page' && styles.page, isSpacious && styles.spacious]}
+    >
       <Illustration name={illustration} size={isCompact ? 104 : 148} />
       <AppText role="heading" category={isSpacious ? 'title' : 'heading'} style={styles.title}>
         {title}
@@ -40,6 +42,7 @@ export default function PlaceholderView({
 
 const styles = StyleSheet.create({
   placeholder: { alignItems: 'center', gap: 8, paddingVertical: 6 },
+  page: { paddingTop: 24 },
   spacious: { paddingTop: 68 },
   title: { marginTop: 10, textAlign: 'center' },
 });

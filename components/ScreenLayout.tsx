@@ -21,7 +21,7 @@ type Props = {
 export default function ScreenLayout({ footer, children }: Props): ReactElement {
   const styles = useStyleSheet(styleSheet);
   const insets = useSafeAreaInsets();
-  const bottomInset = footer ? Math.max(insets.bottom - FOOTER_PADDING, 0) : insets.bottom;
+  const bottomInset = footer ? Math.max(insets.bottom - FOOTER_PADDING, 0) : 0;
   return (
     <Layout style={layoutStyles.fill}>
       <View aria-hidden style={styles.gradient}>
@@ -37,11 +37,13 @@ export default function ScreenLayout({ footer, children }: Props): ReactElement 
       >
         <View style={[layoutStyles.fill, { paddingTop: insets.top }]}>
           {children}
-          <Snackbar />
+          <Snackbar bottomInset={footer ? 0 : insets.bottom} />
         </View>
-        <Layout level={footer ? '2' : '1'} style={{ paddingBottom: bottomInset }}>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Layout>
+        {footer && (
+          <Layout level="2" style={{ paddingBottom: bottomInset }}>
+            <View style={styles.footer}>{footer}</View>
+          </Layout>
+        )}
       </KeyboardAvoidingView>
     </Layout>
   );

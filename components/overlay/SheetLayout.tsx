@@ -47,14 +47,15 @@ export default function SheetLayout({
         )}
         {children}
       </FormScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
+      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
-  content: { gap: CARD_GAP, paddingHorizontal: SHEET_GUTTER, paddingBottom: 14 },
+  content: { gap: CARD_GAP, paddingHorizontal: SHEET_GUTTER, paddingBottom: 8 },
+  footer: { paddingTop: 8, paddingBottom: 12 },
   header: { minHeight: 36, flexDirection: 'row', alignItems: 'center', marginBottom: -6 },
   closeButton: { marginRight: -12 },
 });

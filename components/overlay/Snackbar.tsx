@@ -12,7 +12,7 @@ import useAnnouncement from 'hooks/useAnnouncement';
 import useOverlay from 'hooks/useOverlay';
 
 /** Each screen has one above its footer. Only that of the focused screen shows the message. */
-export default function Snackbar(): ReactElement | null {
+export default function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyleSheet(styleSheet);
   const { showSnackbar } = useOverlay();
@@ -27,7 +27,7 @@ export default function Snackbar(): ReactElement | null {
 
   return (
     message && (
-      <View role="status" style={styles.snackbar}>
+      <View role="status" style={[styles.snackbar, { marginBottom: bottomInset }]}>
         <AppText category="callout" tone="inverse" style={styles.text}>
           {message.text}
         </AppText>

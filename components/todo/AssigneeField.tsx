@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -10,6 +11,8 @@ import FormField from 'components/FormField';
 import type { TodoFormInput, TodoFormOutput } from 'domain/forms';
 import { layoutStyles } from 'styles/layoutStyles';
 
+const COLLAPSED_NAME_COUNT = 5;
+
 type Props = { control: Control<TodoFormInput, unknown, TodoFormOutput>; names: string[] };
 
 /** Pressing the selected name clears the assignee. */
@@ -17,6 +20,10 @@ export default function AssigneeField({ control, names }: Props): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'assignee' });
   const [isTypingName, setIsTypingName] = useState(false);
+  const [visibleNames, setVisibleNames] = useState(
+    names.filter((name, index) => index < COLLAPSED_NAME_COUNT || name === field.value),
+  );
+  const hiddenCount = names.length - visibleNames.length;
 
   function toggleName(name: string): void {
     field.onChange(name === field.value && !isTypingName ? '' : name);
@@ -37,7 +44,7 @@ export default function AssigneeField({ control, names }: Props): ReactElement {
         aria-label={t('todos.form.assignee')}
         style={layoutStyles.wrappingRow}
       >
-        {names.map(name => (
+        {visibleNames.map(name => (
           <ChoiceChip
             key={name}
             title={name}
@@ -45,6 +52,14 @@ export default function AssigneeField({ control, names }: Props): ReactElement {
             onPress={() => toggleName(name)}
           />
         ))}
+        {hiddenCount > 0 && (
+          <ChoiceChip
+            icon={ChevronDown}
+            title={t('todos.form.moreAssignees', { total: hiddenCount })}
+            isSelected={false}
+            onPress={() => setVisibleNames(names)}
+          />
+        )}
         <ChoiceChip
           icon={Plus}
           title={t('todos.form.otherAssignee')}

@@ -46,7 +46,7 @@ function TodoRow({
   const { t } = useTranslation();
   const { text, done } = todo;
   const assignee = todo.assignee ?? t('todos.unassigned');
-  const dueTag = getDueTag(t, todo, today);
+  const dueTag = getDueTag(t, todo, today, meetingTitle !== undefined);
   const label = [t('todos.editItem', { text }), assignee, dueTag.text, meetingTitle]
     .filter(Boolean)
     .join(', ');

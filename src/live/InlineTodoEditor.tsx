@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from 'components/AppText';
 import ErrorMessage from 'components/ErrorMessage';
 import FormScrollView from 'components/FormScrollView';
 import LinkButton from 'components/LinkButton';
@@ -37,6 +38,9 @@ export default function InlineTodoEditor({ model, onClose, onDraftChange }: Prop
   return (
     <>
       <FormScrollView style={styles.scroll} contentContainerStyle={styles.section}>
+        <AppText role="heading" category="subheading" style={styles.title}>
+          {model.title}
+        </AppText>
         <TodoFields control={control} model={model} />
       </FormScrollView>
       <View style={styles.section}>
@@ -57,5 +61,6 @@ export default function InlineTodoEditor({ model, onClose, onDraftChange }: Prop
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   section: { paddingHorizontal: GUTTER, paddingVertical: 3 },
+  title: { paddingBottom: 10 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, paddingLeft: 4 },
 });

@@ -90,7 +90,7 @@ export default function LiveMeetingScreen({
       <ScreenHeader title={meeting.title} onBack={navigation.goBack}>
         <TimeLeftTag meeting={meeting} />
       </ScreenHeader>
-      <LiveStatus meeting={meeting} />
+      <LiveStatus meeting={meeting} hasNotice={!isTyping} />
       <LiveTranscript meetingId={meetingId} />
       <LowerPane editor={editor}>
         <PaneLists

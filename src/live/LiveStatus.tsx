@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import LabelTag from 'components/LabelTag';
 import NoticeBanner, { type NoticeBannerProps } from 'components/NoticeBanner';
@@ -20,12 +20,18 @@ import ElapsedTime from 'src/live/ElapsedTime';
 import LevelMeter from 'src/live/LevelMeter';
 import { extractionStateQuery } from 'stores/queries';
 
-const STATUS_TONES = { listening: 'success', paused: 'primary', reconnecting: 'warning' } as const;
+const STATUS_TONES = { listening: 'success', paused: 'basic', reconnecting: 'warning' } as const;
 /** After these pauses Resume works without any other step. */
 const ROUTINE_PAUSE_REASONS: PauseReason[] = ['background', 'call', 'processKilled'];
 
+type Props = {
+  meeting: Meeting;
+  /** While the keyboard is open there is no room for the notice. */
+  hasNotice: boolean;
+};
+
 /** The timer, the status, the input level, and the one notice that matters most right now. */
-export default function LiveStatus({ meeting }: { meeting: Meeting }): ReactElement {
+export default function LiveStatus({ meeting, hasNotice }: Props): ReactElement {
   const { t } = useTranslation();
   const isAiConfigured = useServices().analysisClient !== null;
   const isListening = useIsListening(meeting.id);
@@ -102,13 +108,19 @@ export default function LiveStatus({ meeting }: { meeting: Meeting }): ReactElem
         </View>
         <LevelMeter isListening={isListening} />
       </View>
-      {notice && <NoticeBanner {...notice} />}
+      {hasNotice && notice && (
+        <ScrollView style={styles.notice} alwaysBounceVertical={false}>
+          <NoticeBanner {...notice} />
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   status: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 4 },
+  // With large text the notice scrolls, so that the panes keep some height.
+  notice: { flexGrow: 0, maxHeight: 140 },
   line: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   timeAndTag: {
     flex: 1,

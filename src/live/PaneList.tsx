@@ -16,6 +16,7 @@ export default function PaneList({ rows, emptyText, header }: Props): ReactEleme
       renderItem={({ item }) => item}
       ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <AppText category="callout" tone="hint" style={styles.emptyText}>
           {emptyText}
@@ -29,5 +30,6 @@ export default function PaneList({ rows, emptyText, header }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER },
+  header: { zIndex: 1 },
   emptyText: { paddingVertical: 10 },
 });

@@ -9,7 +9,7 @@ import TodoRow from 'components/todo/TodoRow';
 import { GUTTER, MIN_TOUCH_SIZE } from 'constants/layout';
 import type { Todo } from 'domain/todo';
 import useQuery from 'hooks/useQuery';
-import { useToday } from 'hooks/useRuntime';
+import { useServices, useToday } from 'hooks/useRuntime';
 import useTodoActions from 'hooks/useTodoActions';
 import AgendaRow from 'src/live/AgendaRow';
 import CheckNowButton from 'src/live/CheckNowButton';
@@ -31,6 +31,7 @@ type Props = {
 function PaneLists({ meetingId, seriesId, startedAt, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isAiConfigured = useServices().analysisClient !== null;
   const { deleteWithUndo, toggleTodo } = useTodoActions();
   const todos = useQuery(todosQuery, { meetingId });
   const agenda = useQuery(agendaQuery, { meetingId });
@@ -90,8 +91,14 @@ function PaneLists({ meetingId, seriesId, startedAt, onEdit }: Props): ReactElem
       {selectedTab === 'todos' && (
         <PaneList
           rows={todos.map(renderTodo).reverse()}
-          emptyText={t('live.pane.empty')}
-          header={hasTabs ? <CheckNowButton meetingId={meetingId} /> : undefined}
+          emptyText={t(isAiConfigured ? 'live.pane.empty' : 'live.pane.emptyWithoutAi')}
+          header={
+            hasTabs ? (
+              <View style={styles.listAction}>
+                <CheckNowButton meetingId={meetingId} />
+              </View>
+            ) : undefined
+          }
         />
       )}
       {selectedTab === 'agenda' && (
@@ -122,6 +129,7 @@ function PaneLists({ meetingId, seriesId, startedAt, onEdit }: Props): ReactElem
 export default memo(PaneLists);
 
 const styles = StyleSheet.create({
+  listAction: { alignSelf: 'flex-end', marginBottom: -12 },
   tabs: { paddingHorizontal: GUTTER, paddingBottom: 2 },
   header: {
     zIndex: 1,

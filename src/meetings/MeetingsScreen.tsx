@@ -7,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppIcon from 'components/AppIcon';
 import GroupLabel from 'components/GroupLabel';
@@ -14,9 +15,10 @@ import IconButton from 'components/IconButton';
 import ScreenHeader from 'components/ScreenHeader';
 import ScreenLayout from 'components/ScreenLayout';
 import TouchTarget from 'components/TouchTarget';
-import { CARD_GAP, GUTTER } from 'constants/layout';
+import { CARD_GAP } from 'constants/layout';
 import { toLocalDate } from 'domain/calendarDate';
 import { getRecencyGroup } from 'domain/grouping';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 import useMeetingDeletion from 'hooks/useMeetingDeletion';
 import useMeetingNavigation from 'hooks/useMeetingNavigation';
 import useQuery from 'hooks/useQuery';
@@ -29,11 +31,14 @@ import WelcomeView from 'src/meetings/WelcomeView';
 import { type MeetingEntry, meetingListQuery } from 'stores/queries';
 
 const PAGE_SIZE = 20;
+const FLOATING_BUTTON_CLEARANCE = 88;
 
 export default function MeetingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyleSheet(styleSheet);
+  const contentStyle = useEdgeToEdgeContentStyle(FLOATING_BUTTON_CLEARANCE);
+  const insets = useSafeAreaInsets();
   const today = useToday();
   const { openMeeting } = useMeetingNavigation();
   const confirmDeletion = useMeetingDeletion();
@@ -84,13 +89,13 @@ export default function MeetingsScreen(): ReactElement {
             keyExtractor={entry => entry.meeting.id}
             renderItem={renderEntry}
             ListHeaderComponent={<OpenTodosLink onPress={() => navigation.navigate('OpenTodos')} />}
-            contentContainerStyle={styles.listContent}
+            contentContainerStyle={contentStyle}
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
           />
           <TouchTarget
             label={t('meetings.new')}
-            style={styles.floatingButton}
+            style={[styles.floatingButton, { marginBottom: insets.bottom }]}
             onPress={() => navigation.navigate('NewMeeting')}
           >
             <AppIcon icon={Plus} tone="control" size={28} />
@@ -104,7 +109,6 @@ export default function MeetingsScreen(): ReactElement {
 }
 
 const styleSheet = StyleService.create({
-  listContent: { paddingHorizontal: GUTTER, paddingBottom: 88 },
   followingRow: { paddingTop: CARD_GAP },
   floatingButton: {
     position: 'absolute',

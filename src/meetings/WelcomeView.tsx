@@ -10,12 +10,13 @@ import ActionButton from 'components/ActionButton';
 import ListRow from 'components/ListRow';
 import RowGroup from 'components/RowGroup';
 import PlaceholderView from 'components/PlaceholderView';
-import { layoutStyles } from 'styles/layoutStyles';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 export default function WelcomeView({ onStart }: { onStart: () => void }): ReactElement {
   const { t } = useTranslation();
+  const contentStyle = useEdgeToEdgeContentStyle();
   return (
-    <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+    <ScrollView contentContainerStyle={contentStyle}>
       <PlaceholderView
         illustration="meeting"
         title={t('meetings.empty.title')}

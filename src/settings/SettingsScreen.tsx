@@ -22,7 +22,7 @@ import PickerRow from 'src/settings/PickerRow';
 import PrivacySection from 'src/settings/PrivacySection';
 import RemindersRow from 'src/settings/RemindersRow';
 import { settingsQuery } from 'stores/queries';
-import { layoutStyles } from 'styles/layoutStyles';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 import { version } from '../../package.json';
 
@@ -31,6 +31,7 @@ export default function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
   const runAction = useActionRunner();
+  const contentStyle = useEdgeToEdgeContentStyle();
   const settings = useQuery(settingsQuery, null);
 
   function saveChanges(changes: Partial<Settings>): void {
@@ -40,7 +41,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <ScreenLayout>
       <ScreenHeader title={t('settings.title')} onBack={navigation.goBack} />
-      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+      <ScrollView contentContainerStyle={contentStyle}>
         <GroupLabel isFirst title={t('settings.newMeetings')} />
         <RowGroup>
           <PickerRow

@@ -12,6 +12,7 @@ import type { CalendarDate } from 'domain/calendarDate';
 import type { Meeting } from 'domain/meeting';
 import { calculateProgress, formatProgress, getCompletionRate } from 'domain/progress';
 import { isOverdue, type Todo } from 'domain/todo';
+import useIsCompactScreen from 'hooks/useIsCompactScreen';
 import { formatDuration } from 'i18n/format';
 import { layoutStyles } from 'styles/layoutStyles';
 
@@ -19,6 +20,7 @@ type Props = { meeting: Meeting; todos: Todo[]; today: CalendarDate };
 
 export default function SummaryStatistics({ meeting, todos, today }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const progress = calculateProgress(todos);
   const rate = getCompletionRate(progress);
   const overdueCount = todos.filter(todo => isOverdue(todo, today)).length;
@@ -35,7 +37,7 @@ export default function SummaryStatistics({ meeting, todos, today }: Props): Rea
           <AppIcon icon={Check} tone={rate === 100 ? 'success' : 'primary'} size={30} />
         </CompletionRing>
         <View style={layoutStyles.fill}>
-          <AppText category="title" style={layoutStyles.tabularText}>
+          <AppText category={isCompact ? 'heading' : 'title'} style={layoutStyles.tabularText}>
             {formatProgress(progress)}
           </AppText>
           <AppText category="callout" tone="hint" numberOfLines={3}>

@@ -26,7 +26,7 @@ import { formatTranscriptText } from 'i18n/shareText';
 import type { ScreenProps } from 'navigation/types';
 import TranscriptEntry from 'src/transcript/TranscriptEntry';
 import { todosQuery, transcriptQuery } from 'stores/queries';
-import { layoutStyles } from 'styles/layoutStyles';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 /** The number of utterances that stay visible above the selected one. */
 const LEADING_CONTEXT_COUNT = 2;
@@ -40,6 +40,7 @@ export default function TranscriptScreen({
   const { platform } = useServices();
   const today = useToday();
   const runAction = useActionRunner();
+  const contentStyle = useEdgeToEdgeContentStyle();
   const openUtteranceMenu = useUtteranceMenu();
   const { openEditSheet } = useTodoActions();
   // Undefined while the search field is closed.
@@ -104,6 +105,7 @@ export default function TranscriptScreen({
         <ScreenHeader onBack={navigation.goBack}>
           <TextField
             variant="search"
+            isClearable={false}
             label={t('transcript.search')}
             placeholder={t('transcript.search')}
             autoFocus={!route.params.query}
@@ -145,7 +147,7 @@ export default function TranscriptScreen({
             />
           )
         }
-        contentContainerStyle={layoutStyles.scrollContent}
+        contentContainerStyle={contentStyle}
         maintainVisibleContentPosition={{ disabled: isFiltered }}
         keyboardShouldPersistTaps="handled"
       />
