@@ -120,8 +120,12 @@ export function createFakeSpeechRecognizer(
       recognizer.startCalls.push(options);
       const isUnavailable = options.onDeviceOnly && recognizer.onDeviceSupport !== 'available';
       const code = isUnavailable ? 'onDeviceUnavailable' : recognizer.startError;
-      session = code ? null : { prefix: '', partialText: '', isStalled: false };
-      emit(code ? { type: 'error', code } : { type: 'start' });
+      if (code) {
+        emit({ type: 'error', code });
+      } else {
+        session = { prefix: '', partialText: '', isStalled: false };
+        void Promise.resolve().then(() => emit({ type: 'start' }));
+      }
     },
     stop: () =>
       closeWithResponse([

@@ -8,6 +8,7 @@
 body {
   margin: 0;
   overflow: hidden;
+  text-rendering: geometricPrecision;
   background: light-dark(#dadbe0, #26262b);
   font:
     14px/20px 'Plus Jakarta Sans',
