@@ -58,9 +58,9 @@ export function updateMeeting(
 
 /** Cascades to every row of the meeting. */
 export function deleteMeetingRows(database: Database, meetingId: string): void {
-  database.writeRows(TABLE_NAMES, 'DELETE FROM meetings WHERE id = ?', [meetingId]);
+  database.eraseRows(TABLE_NAMES, 'DELETE FROM meetings WHERE id = ?', [meetingId]);
 }
 
 export function deleteAllMeetingRows(database: Database): void {
-  database.writeRows(TABLE_NAMES, 'DELETE FROM meetings');
+  database.eraseRows(TABLE_NAMES, 'DELETE FROM meetings');
 }

@@ -132,5 +132,5 @@ export function saveTodo(database: Database, todo: Todo): void {
 }
 
 export function deleteTodoRow(database: Database, todoId: string): void {
-  database.writeRows(['todos'], 'DELETE FROM todos WHERE id = ?', [todoId]);
+  database.eraseRows(['todos'], 'DELETE FROM todos WHERE id = ?', [todoId]);
 }

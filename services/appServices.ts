@@ -26,6 +26,7 @@ function subscribeToEvents(services: AppServices): Unsubscribe[] {
     platform.subscribeToAppVisibility(visibility => {
       if (visibility === 'background') {
         listening.interruptListening('background');
+        database.compactIfDue();
       } else if (visibility === 'active') {
         writeBuffer.flush();
         analysisQueue.retryAllMeetings();

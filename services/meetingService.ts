@@ -62,5 +62,5 @@ export async function deleteAllData(services: AppServices): Promise<void> {
   analysisQueue.cancelAllMeetings();
   writeBuffer.flush();
   await Promise.all([flagStorage.clearFlags(), reminders.clearReminders()]);
-  database.compactFile();
+  database.compactIfDue();
 }
