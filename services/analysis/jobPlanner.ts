@@ -11,7 +11,13 @@ import {
   splitIntoChunks,
 } from 'domain/chunking';
 import { isInProgress, type Meeting } from 'domain/meeting';
-import { isRefused, isSkipped, type JobKind, type PendingAnalysis } from 'domain/pendingAnalysis';
+import {
+  findNextJob,
+  isRefused,
+  isSkipped,
+  type JobKind,
+  type PendingAnalysis,
+} from 'domain/pendingAnalysis';
 import type { ServiceContext } from 'services/serviceContext';
 
 function addJob(
@@ -83,12 +89,14 @@ function listUnsummarizedChunks(context: ServiceContext, meeting: Meeting): SeqR
 }
 
 /**
- * Once a transcript needs summaries, plans one for every chunk that lacks it, except the chunk at
- * the end of the transcript, which the wrap-up request carries verbatim.
+ * Once a transcript needs summaries, plans one for every chunk that lacks it, except the last,
+ * which is still growing. After End the last two are left for the wrap-up request to carry
+ * verbatim, so that a chunk that the closing words completed costs no extra request.
  */
 export function planChunkSummaries(context: ServiceContext, meeting: Meeting): void {
   const { database } = context;
-  if (!isInProgress(meeting) && listJobs(database, meeting.id).length === 0) {
+  const nextJob = findNextJob(listJobs(database, meeting.id));
+  if (meeting.status === 'wrapped' || nextJob?.kind === 'todoChunk') {
     return;
   }
   const coveredRanges = listSummarizedOrPlannedRanges(context, meeting.id);
@@ -99,9 +107,11 @@ export function planChunkSummaries(context: ServiceContext, meeting: Meeting): v
     return;
   }
   const chunks = listUnsummarizedChunks(context, meeting);
-  const lastSeq = Math.max(...[...coveredRanges, ...chunks].map(range => range.toSeq));
+  const verbatimChunks = chunks
+    .filter(chunk => coveredRanges.every(range => range.toSeq < chunk.fromSeq))
+    .slice(isInProgress(meeting) ? -1 : -2);
   chunks
-    .filter(chunk => chunk.toSeq < lastSeq)
+    .filter(chunk => !verbatimChunks.includes(chunk))
     .forEach(chunk => addJob(context, meeting.id, 'chunkSummary', chunk));
 }
 
