@@ -92,7 +92,7 @@ export async function createTestApp(options: Options = {}) {
     /** Launches a new app on the file as it is now. Nothing that is only in memory survives. */
     async killAndRelaunch() {
       const bytesAtKill = storage.readFileBytes();
-      runtime.dispose();
+
       storage.file.close();
       const relaunchedApp = await createTestApp({
         ...options,

@@ -4,7 +4,7 @@ import { systemClock } from 'adapters/systemClock';
 import { openDatabase } from 'database/openDatabase';
 import { createFakeDependencies } from 'dev/fakes/fakeDependencies';
 import { createInProcessClient } from 'dev/fakes/inProcessClient';
-import { createMemoryStorage, type MemoryStorage } from 'dev/fakes/memoryStorage';
+import { createMemoryStorage } from 'dev/fakes/memoryStorage';
 import { insertMeeting, type MeetingSeed } from 'dev/samples/insertMeeting';
 import type { Language } from 'domain/meeting';
 import type { AppDependencies } from 'services/dependencies';
@@ -19,7 +19,7 @@ type Options = {
   startTime?: string;
   deviceLanguage?: Language;
   meetings?: Partial<MeetingSeed>[];
-  storage?: MemoryStorage;
+
   overrides?: Partial<AppDependencies>;
 };
 
@@ -46,10 +46,10 @@ export async function renderApp({
   startTime = '2027-01-13T10:00',
   deviceLanguage,
   meetings = [],
-  storage: existingStorage,
+
   overrides,
 }: Options = {}) {
-  const storage = existingStorage ?? (await createMemoryStorage());
+  const storage = await createMemoryStorage();
   jest.useFakeTimers({ now: new Date(startTime), doNotFake: ['hrtime'] });
   const database = openDatabase(storage.openConnection());
   meetings.forEach(seed =>
