@@ -7,7 +7,7 @@ import { getTranslator } from 'i18n/config';
 /** A Wednesday, in the time zone that automated runs give the browser. */
 const START_TIME = new Date('2027-01-13T10:00:00+09:00');
 
-export const TIME_ZONE = 'Asia/Tokyo';
+const LONGEST_ANIMATION_MS = 600;
 
 /** Operates the preview as a user does: the app by role and label, and the fakes by the panel. */
 export class PreviewDriver {
@@ -35,6 +35,10 @@ export class PreviewDriver {
     await this.page.clock.install({ time: START_TIME });
     await this.page.goto(url);
     await this.selectOption('Script', 'none');
+  }
+
+  async waitForAnimations(): Promise<void> {
+    await this.page.waitForTimeout(LONGEST_ANIMATION_MS);
   }
 
   /** A string matches the whole label. */

@@ -3,13 +3,14 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from 'dev/browser/chromium';
+import { DEVICES } from 'dev/browser/devices';
 import { PreviewDriver } from 'dev/browser/previewDriver';
 import { servePreviewBundle } from 'dev/preview/servePreview';
 import { runCommand } from 'dev/runCommand';
-import { DEVICES, SCENARIOS } from 'dev/screenshots/catalog';
+import { SCENARIOS } from 'dev/screenshots/catalog';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const ANIMATION_TIMEOUT_MS = 600;
+
 const ACTION_TIMEOUT_MS = 15_000;
 const MIN_NOTCHED_PHONE_HEIGHT = 780;
 
@@ -34,7 +35,7 @@ runCommand(async () => {
         await driver.openPreview(preview.url);
         await runScenario(driver, async stateName => {
           const path = `${OUTPUT_DIRECTORY}/${deviceName}/${scenarioName}-${stateName}.png`;
-          await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+          await driver.waitForAnimations();
           await page.screenshot({ path, style: '#panel { display: none }' });
           console.log(path, ...driver.consoleProblems.splice(0));
         });
