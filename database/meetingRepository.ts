@@ -56,6 +56,13 @@ export function updateMeeting(
   });
 }
 
+/** Returns the next seq. No screen displays the counter, so no change is reported. */
+export function reserveUtteranceSeq(database: Database, meetingId: string): number {
+  const seq = getMeeting(database, meetingId).lastUtteranceSeq + 1;
+  database.writeRows([], 'UPDATE meetings SET lastUtteranceSeq = ? WHERE id = ?', [seq, meetingId]);
+  return seq;
+}
+
 /** Cascades to every row of the meeting. */
 export function deleteMeetingRows(database: Database, meetingId: string): void {
   database.eraseRows(TABLE_NAMES, 'DELETE FROM meetings WHERE id = ?', [meetingId]);

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 
-import { getMeeting, updateMeeting } from 'database/meetingRepository';
+import { reserveUtteranceSeq, updateMeeting } from 'database/meetingRepository';
 import { saveUtterance } from 'database/utteranceRepository';
 import { type CalendarDate, toLocalDate } from 'domain/calendarDate';
 import { isNearPlannedEnd, type Meeting, type PauseReason } from 'domain/meeting';
@@ -74,15 +74,13 @@ export function createListeningService(
 
   function submitUtterance({ meeting, referenceDate }: ListeningPeriod, text: string): boolean {
     const meetingId = meeting.id;
-    const now = clock.getCurrentTime();
+    const spokenAt = clock.getCurrentTime().toISOString();
     return writeBuffer.submit({
       meetingId,
       text,
       apply: () => {
-        const seq = getMeeting(database, meetingId).lastUtteranceSeq + 1;
-        const spokenAt = now.toISOString();
+        const seq = reserveUtteranceSeq(database, meetingId);
         saveUtterance(database, { id: uuid.v4(), meetingId, seq, text, spokenAt, referenceDate });
-        updateMeeting(database, meetingId, { lastUtteranceSeq: seq }, now);
       },
     });
   }

@@ -4,7 +4,7 @@ import { StyleService, useStyleSheet } from '@ui-kitten/components';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +43,8 @@ export default function MeetingsScreen(): ReactElement {
   const { openMeeting } = useMeetingNavigation();
   const confirmDeletion = useMeetingDeletion();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const entries = useQuery(meetingListQuery, { limit });
+  // The list stays mounted under every other screen, whose renders take priority.
+  const entries = useDeferredValue(useQuery(meetingListQuery, { limit }));
   const hasMeetings = entries.length > 0;
 
   function getGroupTitle({ meeting }: MeetingEntry): string {

@@ -8,8 +8,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import ActionButton from 'components/ActionButton';
 import ListRow from 'components/ListRow';
-import RowGroup from 'components/RowGroup';
 import PlaceholderView from 'components/PlaceholderView';
+import RowGroup from 'components/RowGroup';
 import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 export default function WelcomeView({ onStart }: { onStart: () => void }): ReactElement {

@@ -15,6 +15,7 @@ import { MEETING_TYPE_ICONS } from 'constants/icons';
 import { GRANULARITIES, LANGUAGES, MEETING_TYPES } from 'domain/meeting';
 import type { Settings } from 'domain/settings';
 import useActionRunner from 'hooks/useActionRunner';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 import useQuery from 'hooks/useQuery';
 import { useServices } from 'hooks/useRuntime';
 import { updateSettings } from 'services/settingsService';
@@ -22,7 +23,6 @@ import PickerRow from 'src/settings/PickerRow';
 import PrivacySection from 'src/settings/PrivacySection';
 import RemindersRow from 'src/settings/RemindersRow';
 import { settingsQuery } from 'stores/queries';
-import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 import { version } from '../../package.json';
 

@@ -17,6 +17,7 @@ import TextField from 'components/TextField';
 import { parseSearchTerms } from 'domain/search';
 import type { Utterance } from 'domain/utterance';
 import useActionRunner from 'hooks/useActionRunner';
+import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 import useQuery from 'hooks/useQuery';
 import { useServices, useToday } from 'hooks/useRuntime';
 import useScreenMeeting from 'hooks/useScreenMeeting';
@@ -26,7 +27,6 @@ import { formatTranscriptText } from 'i18n/shareText';
 import type { ScreenProps } from 'navigation/types';
 import TranscriptEntry from 'src/transcript/TranscriptEntry';
 import { todosQuery, transcriptQuery } from 'stores/queries';
-import useEdgeToEdgeContentStyle from 'hooks/useEdgeToEdgeContentStyle';
 
 /** The number of utterances that stay visible above the selected one. */
 const LEADING_CONTEXT_COUNT = 2;

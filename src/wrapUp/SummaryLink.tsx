@@ -8,18 +8,21 @@ import AppText from 'components/AppText';
 import CompletionRing from 'components/CompletionRing';
 import SectionPanel from 'components/SectionPanel';
 import TouchTarget from 'components/TouchTarget';
-import { formatProgress, getCompletionRate, type Progress } from 'domain/progress';
+import { calculateProgress, formatProgress, getCompletionRate } from 'domain/progress';
 import useIsCompactScreen from 'hooks/useIsCompactScreen';
+import useQuery from 'hooks/useQuery';
+import { todosQuery } from 'stores/queries';
 import { layoutStyles } from 'styles/layoutStyles';
 
 export default function SummaryLink({
-  progress,
+  meetingId,
   onPress,
 }: {
-  progress: Progress;
+  meetingId: string;
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const progress = calculateProgress(useQuery(todosQuery, { meetingId }));
   const isCompact = useIsCompactScreen();
   return (
     <TouchTarget label={`${t('summary.title')}, ${formatProgress(progress)}`} onPress={onPress}>

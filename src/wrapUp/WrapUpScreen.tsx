@@ -14,8 +14,8 @@ import MeetingHeading from 'components/MeetingHeading';
 import NoticeBanner from 'components/NoticeBanner';
 import ScreenHeader from 'components/ScreenHeader';
 import ScreenLayout from 'components/ScreenLayout';
+import { listTodos } from 'database/todoRepository';
 import type { Meeting } from 'domain/meeting';
-import { calculateProgress } from 'domain/progress';
 import useActionRunner from 'hooks/useActionRunner';
 import useAnnouncement from 'hooks/useAnnouncement';
 import useQuery from 'hooks/useQuery';
@@ -28,17 +28,17 @@ import useWrapUpActions from 'src/wrapUp/useWrapUpActions';
 import WrapUpFailure from 'src/wrapUp/WrapUpFailure';
 import WrapUpProgress from 'src/wrapUp/WrapUpProgress';
 import WrapUpSections from 'src/wrapUp/WrapUpSections';
-import { todosQuery, wrapUpQuery } from 'stores/queries';
+import { wrapUpQuery } from 'stores/queries';
 import { layoutStyles } from 'styles/layoutStyles';
 
 function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
   const meetingId = meeting.id;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { platform } = useServices();
+  const { database, platform } = useServices();
   const runAction = useActionRunner();
   const today = useToday();
-  const todos = useQuery(todosQuery, { meetingId });
+
   const { wrapUp, hasTranscript, nextJob } = useQuery(wrapUpQuery, { meetingId });
   const isBlockedByStorage = useTransientState(state => state.isAnalysisBlockedByStorage);
   const { openMenu, requestRegeneration, startFollowUp } = useWrapUpActions(meeting, wrapUp);
@@ -48,6 +48,10 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
   const isWriting = meeting.status === 'ending' && !failure;
   const isRetryScheduled = meeting.status === 'ending' && !isBlockedByStorage;
   const heading = <MeetingHeading meeting={meeting} today={today} />;
+
+  function shareWrapUp(): Promise<void> {
+    return platform.shareText(formatWrapUpText(meeting, wrapUp, listTodos(database, meetingId)));
+  }
 
   const listHeader = (
     <>
@@ -69,7 +73,7 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
           />
         )}
         <SummaryLink
-          progress={calculateProgress(todos)}
+          meetingId={meetingId}
           onPress={() => navigation.navigate('Summary', { meetingId })}
         />
       </View>
@@ -90,9 +94,7 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
           title={t('common.share')}
           variant={wrapUp.generatedAt ? 'primary' : 'secondary'}
           style={styles.footerButton}
-          onPress={() =>
-            runAction(() => platform.shareText(formatWrapUpText(meeting, wrapUp, todos)))
-          }
+          onPress={() => runAction(shareWrapUp)}
         />
       )}
     </>
@@ -118,7 +120,7 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
       ) : (
         <WrapUpSections
           wrapUp={wrapUp}
-          todos={todos}
+
           header={listHeader}
           onStartFollowUp={startFollowUp}
         />

@@ -7,25 +7,22 @@ import AppText from 'components/AppText';
 import LinkButton from 'components/LinkButton';
 import PanelList, { type PanelSection } from 'components/PanelList';
 import TodoRow from 'components/todo/TodoRow';
-import type { Todo } from 'domain/todo';
 import type { WrapUp, WrapUpSection } from 'domain/wrapUp';
+import useQuery from 'hooks/useQuery';
 import { useToday } from 'hooks/useRuntime';
 import useTodoActions from 'hooks/useTodoActions';
 import SectionHeader from 'src/wrapUp/SectionHeader';
 import useItemEditor from 'src/wrapUp/useItemEditor';
 import WrapUpItemRow from 'src/wrapUp/WrapUpItemRow';
+import { todosQuery } from 'stores/queries';
 
-type Props = { wrapUp: WrapUp; todos: Todo[]; header: ReactElement; onStartFollowUp: () => void };
+type Props = { wrapUp: WrapUp; header: ReactElement; onStartFollowUp: () => void };
 
 /** Until a wrap-up has been generated, only the TODO list is displayed. */
-export default function WrapUpSections({
-  wrapUp,
-  todos,
-  header,
-  onStartFollowUp,
-}: Props): ReactElement {
+export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const todos = useQuery(todosQuery, { meetingId: wrapUp.meetingId });
   const { openAddSheet, openEditSheet, toggleTodo } = useTodoActions();
   const { addItem, editItem } = useItemEditor(wrapUp.meetingId);
 
