@@ -45,7 +45,6 @@ export function buildReleaseBundle(platform: BundlePlatform): number {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
-    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,

@@ -5,6 +5,8 @@ import type { Clock } from 'services/dependencies';
 export type VirtualClock = Clock & {
   /** Runs the timeouts that become due, and the promise callbacks between them. */
   advanceTime: (durationMs: number) => Promise<void>;
+  /** Runs the timeouts that become due, synchronously. */
+  runTimeouts: (durationMs: number) => void;
   /** Changes the wall clock without affecting monotonic time or timeouts. */
   setCurrentTime: (time: Date) => void;
 };
@@ -22,6 +24,7 @@ export function createVirtualClock(startTime: Date): VirtualClock {
     advanceTime: async durationMs => {
       await clock.tickAsync(durationMs);
     },
+    runTimeouts: clock.tick,
     setCurrentTime: time => {
       wallClockOffsetMs = time.getTime() - clock.now;
     },

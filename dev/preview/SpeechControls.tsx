@@ -1,7 +1,7 @@
 import { type ReactElement, type SyntheticEvent, useState } from 'react';
 
-import SelectField from 'dev/preview/SelectField';
 import type { ScriptName, ScriptPlayer } from 'dev/preview/scriptPlayer';
+import SelectField from 'dev/preview/SelectField';
 
 const SCRIPT_LABELS: Record<ScriptName, string> = {
   auto: 'Sample in the meeting’s language',

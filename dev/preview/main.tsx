@@ -13,8 +13,8 @@ import { LAUNCH_MODES, type LaunchMode } from 'dev/preview/launchModes';
 import { registerFonts } from 'dev/preview/registerFonts';
 import { startScriptPlayer } from 'dev/preview/scriptPlayer';
 
-import App from '../../App';
 import './preview.css';
+import App from '../../App';
 
 // sqlite-wasm warns that OPFS is unavailable. The preview stores its database in localStorage.
 Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });

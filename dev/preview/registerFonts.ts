@@ -1,13 +1,14 @@
-import japaneseBold from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-700-normal.woff2';
-import japaneseSemiBold from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-600-normal.woff2';
-import japaneseMedium from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-500-normal.woff2';
 import japaneseRegular from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-400-normal.woff2';
+import japaneseMedium from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-500-normal.woff2';
+import japaneseSemiBold from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-600-normal.woff2';
+import japaneseBold from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-700-normal.woff2';
+
+import { FONT_FAMILY } from 'constants/theme/themes';
 
 import latinBold from '../../assets/fonts/PlusJakartaSans-Bold.ttf';
 import latinMedium from '../../assets/fonts/PlusJakartaSans-Medium.ttf';
 import latinRegular from '../../assets/fonts/PlusJakartaSans-Regular.ttf';
 import latinSemiBold from '../../assets/fonts/PlusJakartaSans-SemiBold.ttf';
-import { FONT_FAMILY } from 'constants/theme/themes';
 
 const JAPANESE_RANGE = 'U+3000-9FFF, U+F900-FAFF, U+FF00-FFEF';
 const FONT_FILES = [

@@ -1,20 +1,36 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { startDevEndpoint } from 'dev/devEndpoint';
 import { createViteConfig } from 'dev/preview/viteConfig';
 
-/** Serves the preview as one bundle, which automated runs load faster, on free loopback ports. */
-export async function servePreviewBundle(): Promise<{ url: string; close: () => Promise<void> }> {
-  // Keeps React's warnings in the bundle, and the fake model's answers in the app.
-  Object.assign(process.env, { NODE_ENV: 'development', MODEL_BASE_URL: '' });
-  const { build, preview } = await import('vite');
+/**
+ * Serves the page in `root` as one bundle, which automated runs load faster, on free loopback
+ * ports and always with the fake model. The default `nodeEnv` keeps React's warnings.
+ */
+export async function servePreviewBundle({
+  root = __dirname,
+  nodeEnv = 'development',
+  headers = {},
+} = {}): Promise<{ url: string; close: () => Promise<void> }> {
+  Object.assign(process.env, { NODE_ENV: nodeEnv, MODEL_BASE_URL: '' });
+  const { build, mergeConfig, preview } = await import('vite');
   const endpoint = await startDevEndpoint();
-  const config = createViteConfig(endpoint);
+  const outDir = await mkdtemp(path.join(tmpdir(), 'kimari-preview-'));
+  const config = mergeConfig(createViteConfig(endpoint), {
+    root,
+    build: { outDir },
+    preview: { port: 0, headers },
+  });
   await build(config);
-  const server = await preview({ ...config, preview: { port: 0 } });
+  const server = await preview(config);
   return {
     url: String(server.resolvedUrls?.local[0]),
     close: async () => {
       await server.close();
       await endpoint.close();
+      await rm(outDir, { recursive: true });
     },
   };
 }

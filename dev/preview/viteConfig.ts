@@ -12,11 +12,7 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'].flatMap(extension => 
 const WORKLET_LIBRARIES =
   /node_modules\/react-native-(?:gesture-handler|keyboard-controller|reanimated|worklets)\//;
 const WORKLET_USAGE = /['"]worklet['"]|useAnimated|useDerivedValue/;
-const REACT_NATIVE_GLOBALS = {
-  __DEV__: 'true',
-  global: 'globalThis',
-  'process.env.JEST_WORKER_ID': 'undefined',
-};
+
 /** React Native libraries publish JSX in .js files. */
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
@@ -40,13 +36,18 @@ const workletsPlugin: Plugin = {
 };
 
 export function createViteConfig(endpoint: DevEndpoint): InlineConfig {
+  const reactNativeGlobals = {
+    __DEV__: String(process.env.NODE_ENV !== 'production'),
+    global: 'globalThis',
+    'process.env.JEST_WORKER_ID': 'undefined',
+  };
   return {
     configFile: false,
     root: __dirname,
     logLevel: 'error',
     plugins: [workletsPlugin],
     define: {
-      ...REACT_NATIVE_GLOBALS,
+      ...reactNativeGlobals,
       'import.meta.env.MODEL_NAME': JSON.stringify(endpoint.isFakeModel ? '' : endpoint.modelName),
     },
     resolve: {
@@ -62,12 +63,10 @@ export function createViteConfig(endpoint: DevEndpoint): InlineConfig {
         moduleTypes: MODULE_TYPES,
         plugins: [workletsPlugin],
         resolve: { extensions: EXTENSIONS },
-        transform: { define: REACT_NATIVE_GLOBALS },
+        transform: { define: reactNativeGlobals },
       },
     },
     build: {
-      outDir: path.resolve(__dirname, '../../build/preview'),
-      emptyOutDir: true,
       minify: false,
 
       rolldownOptions: { moduleTypes: MODULE_TYPES },
