@@ -1,7 +1,10 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const PROJECT_IMPORTS =
+  '^(adapters|components|constants|database|dev|domain|hooks|i18n|navigation|server|services|src|stores|styles|test|utils)/';
 
 module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'screenshots/', 'test-results/'] },
@@ -9,10 +12,14 @@ module.exports = [
   {
     files: ['**/*.{ts,tsx,mts}'],
     languageOptions: { parser: typescriptEslint.parser },
-    plugins: { '@typescript-eslint': typescriptEslint.plugin },
+    plugins: { '@typescript-eslint': typescriptEslint.plugin, 'import-sort': importSort },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      'import-sort/imports': [
+        'error',
+        { groups: [['^node:'], ['^\\u0000?@?\\w'], [`${PROJECT_IMPORTS}.*`], ['^\\u0000?\\.']] },
+      ],
       'no-empty': 'error',
       'no-void': ['error', { allowAsStatement: true }],
     },

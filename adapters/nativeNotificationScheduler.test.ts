@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+
 import { Platform } from 'react-native';
 import notifee, {
   AuthorizationStatus,

@@ -1,6 +1,6 @@
+import 'moment/locale/ja';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
-import 'moment/locale/ja';
 
 import type { CalendarDate } from 'domain/calendarDate';
 import type { Meeting } from 'domain/meeting';

@@ -21,7 +21,7 @@ import { startAppRuntime } from 'stores/appRuntime';
 const DEFAULT_INTERVAL_MS = 5000;
 const TIME_STEP_MS = 1000;
 
-export type StoredRecords = {
+type StoredRecords = {
   meeting: Meeting;
   utterances: Utterance[];
   todos: Todo[];

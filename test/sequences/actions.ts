@@ -1,7 +1,7 @@
+import { DatabaseWriteError, tryWrite } from 'database/database';
 import { listMeetings } from 'database/meetingRepository';
 import { listTodos } from 'database/todoRepository';
 import { listUtterances } from 'database/utteranceRepository';
-import { tryWrite, DatabaseWriteError } from 'database/database';
 import { deleteAllData, deleteMeeting, endMeeting } from 'services/meetingService';
 import { deleteTodo, editTodo } from 'services/todoService';
 import { correctUtterance, deleteUtterance } from 'services/transcriptService';
