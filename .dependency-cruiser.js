@@ -1,6 +1,6 @@
 /** Each layer may import only the layers after it. */
 const LAYERS = ['navigation', 'src', 'hooks', 'stores', 'services', 'database', 'domain'];
-const TESTS = '\\.test\\.tsx?$|^test/|/testing/';
+const TESTS = '\\.test\\.tsx?$|^test/';
 
 function forbidImports(name, from, to) {
   return {

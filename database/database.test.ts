@@ -50,7 +50,7 @@ test('stores nothing of a transaction that fills the disk', async () => {
   expect(listMeetings(database, 10)).toEqual([meeting]);
 });
 
-test('reports nested writes once, after the commit', async () => {
+test('reports nested writes as one commit', async () => {
   const { database } = await createDatabaseWithMeeting();
   const listener = jest.fn();
   database.subscribe(listener);

@@ -12,9 +12,6 @@ export const TABLE_NAMES = [
   'settings',
 ] as const;
 
-/** VACUUM builds the new file in memory. */
-const MAX_COMPACTION_BYTES = 200_000_000;
-
 export type TableName = (typeof TABLE_NAMES)[number];
 
 /** A record as SQLite stores it: booleans as 0 or 1, and lists as JSON. */
@@ -37,13 +34,7 @@ export type Database = {
   saveRow: (table: TableName, primaryKey: string, row: SqlRow) => void;
   /** A nested call joins the open transaction. */
   runTransaction: (work: () => void) => void;
-  /** As `writeRows`, for a DELETE of users' text. It makes the file due for compaction. */
-  eraseRows: Database['writeRows'];
-  /**
-   * Rewrites the file if text was erased. `secure_delete` zeroes a deleted row, but not a stale
-   * copy that an earlier rebalancing of its page left behind. This takes time, so it is deferred.
-   */
-  compactIfDue: () => void;
+  vacuumFile: () => void;
   /** Counts the commits since the database was opened. */
   getCommitCount: () => number;
   /** Reports the changed tables after each commit. */
@@ -54,7 +45,6 @@ export type Database = {
 export function createDatabase(connection: DatabaseConnection): Database {
   const commits = createEmitter<TableName[]>();
   let commitCount = 0;
-  let isCompactionDue = false;
   let transaction: { changedTables: Set<TableName> } | null = null;
 
   function executeWrite(sql: string, parameters?: SqlValue[]): void {
@@ -115,25 +105,13 @@ export function createDatabase(connection: DatabaseConnection): Database {
     );
   }
 
-  function compactIfDue(): void {
-    const [size] = connection.execute(`SELECT (page_count - freelist_count) * page_size AS usedBytes
-       FROM pragma_page_count, pragma_freelist_count, pragma_page_size`);
-    if (isCompactionDue && Number(size?.usedBytes) <= MAX_COMPACTION_BYTES) {
-      isCompactionDue = !tryWrite(() => executeWrite('VACUUM'));
-    }
-  }
-
   return {
     selectRows: <Row>(sql: string, parameters?: SqlValue[]) =>
       connection.execute(sql, parameters) as Row[],
     writeRows,
     saveRow,
     runTransaction,
-    eraseRows: (...statement) => {
-      writeRows(...statement);
-      isCompactionDue = true;
-    },
-    compactIfDue,
+    vacuumFile: () => executeWrite('VACUUM'),
     getCommitCount: () => commitCount,
     subscribe: commits.subscribe,
     close: () => connection.close(),

@@ -65,9 +65,9 @@ export function reserveUtteranceSeq(database: Database, meetingId: string): numb
 
 /** Cascades to every row of the meeting. */
 export function deleteMeetingRows(database: Database, meetingId: string): void {
-  database.eraseRows(TABLE_NAMES, 'DELETE FROM meetings WHERE id = ?', [meetingId]);
+  database.writeRows(TABLE_NAMES, 'DELETE FROM meetings WHERE id = ?', [meetingId]);
 }
 
 export function deleteAllMeetingRows(database: Database): void {
-  database.eraseRows(TABLE_NAMES, 'DELETE FROM meetings');
+  database.writeRows(TABLE_NAMES, 'DELETE FROM meetings');
 }

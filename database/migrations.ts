@@ -55,6 +55,7 @@ export const MIGRATIONS: string[][] = [
       doneAt TEXT,
       sourceUtteranceSeq INTEGER,
       dismissed INTEGER NOT NULL,
+      dismissedAt TEXT,
       edited INTEGER NOT NULL
     )`,
     'CREATE INDEX todosByMeeting ON todos (meetingId, position)',
@@ -109,5 +110,8 @@ export const MIGRATIONS: string[][] = [
       onDeviceOnly INTEGER NOT NULL,
       remindersEnabled INTEGER NOT NULL
     )`,
+
+    'CREATE TABLE maintenance (isCompactionDue INTEGER NOT NULL)',
+    'INSERT INTO maintenance VALUES (0)',
   ],
 ];

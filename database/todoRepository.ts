@@ -7,7 +7,7 @@ import type { Progress } from 'domain/progress';
 import type { Todo } from 'domain/todo';
 
 const TODO_COLUMNS = `id, meetingId, position, text, originalKey, assignee, dueDate, dueText, source,
-  done, doneAt, sourceUtteranceSeq, dismissed, edited`;
+  done, doneAt, sourceUtteranceSeq, dismissed, dismissedAt, edited`;
 /** The condition of the partial indexes. A query must repeat it to use them. */
 const IS_OPEN = 'done = 0 AND dismissed = 0';
 
@@ -48,9 +48,9 @@ export function listCarriedOverTodos(
   return selectTodos(
     database,
     `WHERE meetingId IN (SELECT id FROM meetings WHERE seriesId = ? AND startedAt < ?)
-       AND dismissed = 0 AND (done = 0 OR doneAt > ?)
+       AND (dismissed = 0 OR dismissedAt > ?) AND (done = 0 OR doneAt > ?)
      ORDER BY rowid`,
-    [seriesId, startedAt, startedAt],
+    [seriesId, startedAt, startedAt, startedAt],
   );
 }
 
@@ -132,5 +132,5 @@ export function saveTodo(database: Database, todo: Todo): void {
 }
 
 export function deleteTodoRow(database: Database, todoId: string): void {
-  database.eraseRows(['todos'], 'DELETE FROM todos WHERE id = ?', [todoId]);
+  database.writeRows(['todos'], 'DELETE FROM todos WHERE id = ?', [todoId]);
 }

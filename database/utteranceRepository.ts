@@ -94,7 +94,7 @@ export function saveUtterance(database: Database, utterance: Omit<Utterance, 'fi
 }
 
 export function deleteUtteranceRow(database: Database, meetingId: string, seq: number): void {
-  database.eraseRows(['utterances'], 'DELETE FROM utterances WHERE meetingId = ? AND seq = ?', [
+  database.writeRows(['utterances'], 'DELETE FROM utterances WHERE meetingId = ? AND seq = ?', [
     meetingId,
     seq,
   ]);

@@ -18,6 +18,8 @@ test.each([
   ['Emma', 'デモはEmmaさんにお願いします', 'Emma'],
   ['𠮷田', '𠮷田さんが確認します', '𠮷田'],
   ['部長', '部長が承認します', '部長'],
+  ['Amy Chan', 'Amy Chan will call them', 'Amy Chan'],
+  ['関', '予算に関しては関さんが確認します', '関'],
   ['Hassan', 'Hassan will call them', 'Hassan'],
 ])('accepts the spoken name %s', (name, spokenText, expected) => {
   expect(resolveAssignee(name, [], spokenText)).toBe(expected);
@@ -25,6 +27,7 @@ test.each([
 
 test.each([
   ['Maria', 'Sato will send the quote'],
+  ['関', '予算に関して確認します'],
   ['Al', 'We also need a quote'],
   ['I', 'I will send the quote'],
   ['私', '私が送ります'],

@@ -1,8 +1,15 @@
 import { foldText, getDuplicateKey } from './text';
 
 const HONORIFIC_PREFIX = /^(?:mrs?|ms|miss|dr|prof)(?:\.\s*|\s+)/i;
-const HONORIFIC_SUFFIX =
-  /\s*(?:さん|さま|様|くん|君|ちゃん|氏|殿|先生|社長|本部長|部長|次長|課長|係長|主任|[-\s](?:san|sama|kun|chan))+$/i;
+const JAPANESE_TITLES =
+  'さん|さま|様|くん|君|ちゃん|氏|殿|先生|社長|本部長|部長|次長|課長|係長|主任';
+// Without a hyphen, Chan and Kun are family names.
+const HONORIFIC_SUFFIX = new RegExp(
+  `\\s*(?:${JAPANESE_TITLES}|[-\\s](?:san|sama)|-(?:kun|chan))+$`,
+  'i',
+);
+const SINGLE_KANJI = /^[\u4e00-\u9fff]$/;
+const NAME_MARKER = new RegExp(`^\\s*(?:${JAPANESE_TITLES}|[がはにのもと、]|から)`);
 const NAME_PART_SEPARATOR = /[\s・]+/;
 const WORD_PATTERN = /[a-z0-9\u00e0-\u024f]+|\p{L}/gu;
 
@@ -58,6 +65,17 @@ function delimitWords(text: string): string {
   return ` ${foldText(text).match(WORD_PATTERN)?.join(' ') ?? ''} `;
 }
 
+function isNameSpoken(name: string, spokenText: string): boolean {
+  // One kanji is usually part of a word, as 関 is of に関して. A title or a particle marks a name.
+  if (SINGLE_KANJI.test(name)) {
+    return spokenText
+      .split(name)
+      .slice(1)
+      .some(followingText => NAME_MARKER.test(followingText));
+  }
+  return delimitWords(spokenText).includes(delimitWords(name));
+}
+
 /**
  * Returns the participant's spelling of `name`, or `name` without honorifics if it occurs in
  * `spokenText`. Returns null for any other name.
@@ -75,6 +93,5 @@ export function resolveAssignee(
     return participant;
   }
   const bareName = removeHonorifics(name);
-  const isSpoken = delimitWords(spokenText).includes(delimitWords(bareName));
-  return isSpoken && !PRONOUNS.has(getNameKey(name)) ? bareName : null;
+  return isNameSpoken(bareName, spokenText) && !PRONOUNS.has(getNameKey(name)) ? bareName : null;
 }

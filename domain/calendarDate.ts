@@ -35,3 +35,7 @@ export function getIsoWeekday(date: CalendarDate): number {
 export function getComingWeekday(date: CalendarDate, isoWeekday: number): CalendarDate {
   return addDays(date, (isoWeekday - getIsoWeekday(date) + 7) % 7);
 }
+
+export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
+  return moment.utc(date).startOf('month').add(monthOffset, 'months').format(CALENDAR_DATE_FORMAT);
+}

@@ -2,7 +2,7 @@ import { countCharacters } from './text';
 import type { Utterance } from './utterance';
 
 /** The most transcript characters in one TODO chunk or chunk summary request. */
-const MAX_CHUNK_LENGTH = 8000;
+export const MAX_CHUNK_LENGTH = 8000;
 /** A longer transcript is condensed into chunk summaries before the wrap-up. */
 export const MAX_FULL_TRANSCRIPT_LENGTH = 60_000;
 

@@ -1,5 +1,5 @@
+import { getNameKey } from './assignee';
 import { addDays, type CalendarDate, getIsoWeekday } from './calendarDate';
-import { foldText } from './text';
 import type { Todo } from './todo';
 
 export type DueGroup = 'overdue' | 'today' | 'nextSevenDays' | 'later' | 'noDate';
@@ -35,7 +35,7 @@ export function getRecencyGroup(date: CalendarDate, today: CalendarDate): Recenc
 export function groupByAssignee(todos: Todo[]): AssigneeGroup[] {
   const groupsByKey = new Map<string, AssigneeGroup>();
   for (const todo of todos) {
-    const key = foldText(todo.assignee ?? '');
+    const key = getNameKey(todo.assignee ?? '');
     const group = groupsByKey.get(key) ?? { assignee: todo.assignee, todos: [] };
     group.todos.push(todo);
     groupsByKey.set(key, group);

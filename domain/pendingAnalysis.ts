@@ -17,7 +17,7 @@ export type PendingAnalysis = SeqRange & {
 };
 
 /** True if only the user's retry sends the job again. */
-export function isRefused(job: PendingAnalysis): boolean {
+export function hasPermanentFailure(job: PendingAnalysis): boolean {
   return job.lastFailure !== null && !isRetryable(job.lastFailure);
 }
 
@@ -27,7 +27,7 @@ export function isExhausted(job: PendingAnalysis): boolean {
 
 /** A refused TODO chunk blocks nothing, because the wrap-up covers its utterances. */
 export function isSkipped(job: PendingAnalysis): boolean {
-  return job.kind === 'todoChunk' && isRefused(job);
+  return job.kind === 'todoChunk' && hasPermanentFailure(job);
 }
 
 /** Orders by kind, then by position, with a range before any range that contains it. */

@@ -2,7 +2,7 @@ import { foldText } from './text';
 
 /** A character with its combining marks, including the half-width voiced sound marks. */
 const CHARACTER_CLUSTER = /.(?:\p{M}|\uff9e|\uff9f)*/gsu;
-const EXCERPT_LEAD_LENGTH = 24;
+const EXCERPT_PREFIX_LENGTH = 24;
 
 export type TextSegment = { text: string; isMatch: boolean };
 
@@ -51,14 +51,15 @@ export function splitAtMatches(text: string, terms: string[]): TextSegment[] {
 
 /** Shortens the text before the first match, so that the match is within the first lines. */
 export function createExcerpt(text: string, terms: string[]): string {
-  const [lead] = splitAtMatches(text, terms);
-  const leadCharacters = lead && !lead.isMatch ? Array.from(lead.text) : [];
-  if (leadCharacters.length <= EXCERPT_LEAD_LENGTH) {
+  const [firstSegment] = splitAtMatches(text, terms);
+  const prefixCharacters =
+    firstSegment && !firstSegment.isMatch ? Array.from(firstSegment.text) : [];
+  if (prefixCharacters.length <= EXCERPT_PREFIX_LENGTH) {
     return text;
   }
-  const shortLead = leadCharacters
-    .slice(-EXCERPT_LEAD_LENGTH)
+  const shortPrefix = prefixCharacters
+    .slice(-EXCERPT_PREFIX_LENGTH)
     .join('')
     .replace(/^\w*\s/, '');
-  return `…${shortLead}${text.slice(leadCharacters.join('').length)}`;
+  return `…${shortPrefix}${text.slice(prefixCharacters.join('').length)}`;
 }

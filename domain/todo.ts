@@ -17,6 +17,7 @@ export type Todo = {
   doneAt: string | null;
   sourceUtteranceSeq: number | null;
   dismissed: boolean;
+  dismissedAt: string | null;
   /** True once the user has changed the text, the assignee or the due date. */
   edited: boolean;
   /** The duplicate key of the text that the TODO was created with. */

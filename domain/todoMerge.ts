@@ -1,5 +1,5 @@
 import { type AnalysisRequest, type ExtractedTodo, getSentText } from './analysisContract';
-import { resolveAssignee } from './assignee';
+import { getNameKey, resolveAssignee } from './assignee';
 import { getDuplicateKey, toSingleLine, truncateText } from './text';
 import { MAX_TODO_LENGTH, type Todo } from './todo';
 
@@ -52,4 +52,38 @@ export function mergeDuplicate(stored: Todo, duplicate: ExtractedTodo): Todo {
     dueText,
     sourceUtteranceSeq: duplicate.sourceUtteranceSeq,
   };
+}
+
+/**
+ * Applies a correction to a TODO of an earlier meeting, whose source stays in that meeting.
+ * Returns null if `duplicate` is another person's task.
+ */
+export function mergeCarriedOverDuplicate(stored: Todo, duplicate: ExtractedTodo): Todo | null {
+  if (
+    stored.assignee &&
+    duplicate.assignee &&
+    getNameKey(stored.assignee) !== getNameKey(duplicate.assignee)
+  ) {
+    return null;
+  }
+  const merged = mergeDuplicate({ ...stored, sourceUtteranceSeq: null }, duplicate);
+  return { ...merged, sourceUtteranceSeq: stored.sourceUtteranceSeq };
+}
+
+/**
+ * True if `extracted` is a stored TODO from before it was reassigned. A request that covers both
+ * mentions can return the first as a separate task, with its assignee appended to the text.
+ */
+export function isSupersededMention(extracted: ExtractedTodo, storedTodos: Todo[]): boolean {
+  const { assignee, sourceUtteranceSeq, text } = extracted;
+  if (assignee === null || sourceUtteranceSeq === null) {
+    return false;
+  }
+  const key = getDuplicateKey(text);
+  const assigneeKey = getDuplicateKey(assignee);
+  return storedTodos.some(
+    stored =>
+      stored.originalKey + assigneeKey === key &&
+      sourceUtteranceSeq < (stored.sourceUtteranceSeq ?? 0),
+  );
 }

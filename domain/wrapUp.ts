@@ -13,7 +13,7 @@ export type WrapUp = ChunkSummary & {
   generatedAt: string | null;
   /** Null when no model was called. */
   model: string | null;
-  /** Why the meeting is `wrapFailed`, as a code that the screen translates. */
+  /** Why the meeting is `wrapFailed`. */
   errorMessage: AnalysisFailure | null;
   /** True if the user changed a section after `generatedAt`. */
   edited: boolean;

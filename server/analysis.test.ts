@@ -1,4 +1,4 @@
-import { extractTodos, wrapUp } from './analysis';
+import { extractTodos, generateWrapUp } from './analysis';
 
 const MEETING = {
   type: 'sales',
@@ -113,7 +113,7 @@ describe('extractTodos', () => {
 
 describe('wrapUp', () => {
   test('returns the model name', async () => {
-    expect((await wrapUp(createModelClient(EMPTY_WRAP_UP), WRAP_UP_REQUEST)).model).toBe(
+    expect((await generateWrapUp(createModelClient(EMPTY_WRAP_UP), WRAP_UP_REQUEST)).model).toBe(
       'test-model',
     );
   });
@@ -124,7 +124,9 @@ describe('wrapUp', () => {
       decisions: ['Sign in April.', item],
     });
 
-    expect((await wrapUp(modelClient, WRAP_UP_REQUEST)).decisions).toEqual(['Sign in April.']);
+    expect((await generateWrapUp(modelClient, WRAP_UP_REQUEST)).decisions).toEqual([
+      'Sign in April.',
+    ]);
   });
 
   test('validates TODOs against chunk summaries', async () => {
@@ -134,7 +136,7 @@ describe('wrapUp', () => {
     });
     const chunkSummaries = [{ decisions: ['Ken quotes by Friday.'], pending: [], nextAgenda: [] }];
 
-    const { todos } = await wrapUp(modelClient, {
+    const { todos } = await generateWrapUp(modelClient, {
       ...WRAP_UP_REQUEST,
       utterances: [],
       chunkSummaries,
@@ -144,7 +146,9 @@ describe('wrapUp', () => {
   });
 
   test('rejects output that lacks a section', async () => {
-    await expect(wrapUp(createModelClient({ todos: [] }), WRAP_UP_REQUEST)).rejects.toMatchObject({
+    await expect(
+      generateWrapUp(createModelClient({ todos: [] }), WRAP_UP_REQUEST),
+    ).rejects.toMatchObject({
       code: 'invalid_model_output',
     });
   });
@@ -152,7 +156,7 @@ describe('wrapUp', () => {
   test('does not call the model for an empty meeting', async () => {
     const modelClient = createModelClient(EMPTY_WRAP_UP);
 
-    await wrapUp(modelClient, { ...WRAP_UP_REQUEST, utterances: [] });
+    await generateWrapUp(modelClient, { ...WRAP_UP_REQUEST, utterances: [] });
 
     expect(modelClient.createCompletion).not.toHaveBeenCalled();
   });

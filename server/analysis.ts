@@ -35,7 +35,7 @@ export async function extractTodos(
   return { todos: validateTodos(todos, request) };
 }
 
-export async function wrapUp(
+export async function generateWrapUp(
   modelClient: ModelClient,
   request: WrapUpRequest,
   signal?: AbortSignal,

@@ -8,7 +8,7 @@ import {
   WRAP_UP_PATH,
   wrapUpRequestSchema,
 } from '../domain/analysisContract';
-import { extractTodos, wrapUp } from './analysis';
+import { extractTodos, generateWrapUp } from './analysis';
 import { createAuthenticationHook } from './authentication';
 import { EndpointError } from './endpointError';
 import { handleError } from './errorHandler';
@@ -111,7 +111,7 @@ export async function createServer({
     WRAP_UP_PATH,
     { preParsing, schema: { body: wrapUpRequestSchema } },
     ({ body }, reply) =>
-      runWithDeadline(reply, deadlineMs, signal => wrapUp(modelClient, body, signal)),
+      runWithDeadline(reply, deadlineMs, signal => generateWrapUp(modelClient, body, signal)),
   );
   return server;
 }

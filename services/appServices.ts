@@ -1,3 +1,4 @@
+import { compactIfDue } from 'database/compaction';
 import { openDatabase } from 'database/openDatabase';
 import { type AnalysisQueue, createAnalysisQueue } from 'services/analysis/analysisQueue';
 import type { AppDependencies } from 'services/dependencies';
@@ -26,7 +27,7 @@ function subscribeToEvents(services: AppServices): Unsubscribe[] {
     platform.subscribeToAppVisibility(visibility => {
       if (visibility === 'background') {
         listening.interruptListening('background');
-        database.compactIfDue();
+        compactIfDue(database);
       } else if (visibility === 'active') {
         writeBuffer.flush();
         analysisQueue.retryAllMeetings();

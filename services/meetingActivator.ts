@@ -5,7 +5,7 @@ import { tryWrite } from 'database/database';
 import { findMeeting, getMeeting, saveMeeting, updateMeeting } from 'database/meetingRepository';
 import { toLocalDate } from 'domain/calendarDate';
 import type { MeetingFormOutput } from 'domain/forms';
-import type { Language } from 'domain/meeting';
+import { isInProgress, type Language } from 'domain/meeting';
 import type { ListeningService } from 'services/listening/listeningService';
 import type { WriteBuffer } from 'services/listening/writeBuffer';
 import type { ServiceContext } from 'services/serviceContext';
@@ -125,7 +125,7 @@ export function createMeetingActivator(
     if (!writeBuffer.flush() || !tryWrite(() => database.runTransaction(storeAsLive))) {
       return { outcome: 'storageFull' };
     }
-    listening.startListening(getMeeting(database, meetingId));
+    listening.startListeningPeriod(getMeeting(database, meetingId));
     return { outcome: 'live', meetingId };
   }
 
@@ -140,7 +140,8 @@ export function createMeetingActivator(
         return { outcome: 'ignored' };
       }
       return activateAfterChecks(getMeeting(database, meetingId).language, () => {
-        if (findMeeting(database, meetingId)?.endedAt !== null) {
+        const meeting = findMeeting(database, meetingId);
+        if (!meeting || !isInProgress(meeting)) {
           return { outcome: 'ignored' };
         }
         return makeMeetingLive(meetingId, () =>

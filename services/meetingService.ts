@@ -1,3 +1,4 @@
+import { compactIfDue, eraseText } from 'database/compaction';
 import { DatabaseWriteError } from 'database/database';
 import {
   deleteAllMeetingRows,
@@ -9,7 +10,7 @@ import {
 import { deleteSettings } from 'database/settingsRepository';
 import type { AppServices } from 'services/appServices';
 
-/** At launch, a meeting that is stored as live was cut off by a process kill. */
+/** At launch, a meeting that is stored as live was interrupted by a process kill. */
 export function pauseKilledMeeting({
   analysisQueue,
   clock,
@@ -44,17 +45,17 @@ export async function endMeeting(services: AppServices, meetingId: string): Prom
 export function deleteMeeting(services: AppServices, meetingId: string): void {
   const { analysisQueue, database, listening, writeBuffer } = services;
   if (listening.getMeetingId() === meetingId) {
-    listening.interruptListening('user');
+    listening.endListeningPeriod('user');
   }
-  deleteMeetingRows(database, meetingId);
+  eraseText(database, () => deleteMeetingRows(database, meetingId));
   analysisQueue.cancelMeeting(meetingId);
   writeBuffer.flush();
 }
 
 export async function deleteAllData(services: AppServices): Promise<void> {
   const { analysisQueue, database, flagStorage, listening, reminders, writeBuffer } = services;
-  listening.interruptListening('user');
-  database.runTransaction(() => {
+  listening.endListeningPeriod('user');
+  eraseText(database, () => {
     deleteAllMeetingRows(database);
     deleteSettings(database);
   });
@@ -62,5 +63,5 @@ export async function deleteAllData(services: AppServices): Promise<void> {
   analysisQueue.cancelAllMeetings();
   writeBuffer.flush();
   await Promise.all([flagStorage.clearFlags(), reminders.clearReminders()]);
-  database.compactIfDue();
+  compactIfDue(database);
 }

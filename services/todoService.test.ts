@@ -1,3 +1,4 @@
+import { findTodo } from 'database/todoRepository';
 import {
   addManualTodo,
   deleteTodo,
@@ -31,6 +32,24 @@ test('an edited TODO is not extracted again under its original text', async () =
   await app.speakAndAnalyze(QUOTE_SENTENCE);
 
   expect(app.getTodos()).toMatchObject([{ text: 'Mail the revised offer' }]);
+});
+
+test('saving an editor keeps a correction that arrived while it was open', async () => {
+  const { app, todo } = await extractQuoteTodo();
+  await app.speakAndAnalyze('Sato will send the quote by Monday');
+
+  editTodo(app.services, todo, { ...todo, text: 'Mail the offer' });
+
+  expect(app.getTodos()).toMatchObject([{ text: 'Mail the offer', dueDate: '2027-01-18' }]);
+});
+
+test('the wrap-up does not return a reassigned TODO to its first assignee', async () => {
+  const { app } = await extractQuoteTodo();
+  await app.speakAndAnalyze('Emma will send the quote by Friday');
+
+  await app.endMeeting();
+
+  expect(app.getTodos()).toMatchObject([{ assignee: 'Emma' }]);
 });
 
 test('saving unchanged values does not mark the TODO as edited', async () => {
@@ -109,6 +128,38 @@ describe('in a follow-up meeting', () => {
     await app.speakAndAnalyze(QUOTE_SENTENCE);
 
     expect(app.getTodos()).toEqual([]);
+  });
+
+  test('a TODO that was deleted during the meeting is not extracted again', async () => {
+    const { app, todo } = await extractQuoteTodo();
+    await startFollowUp(app);
+    deleteTodo(app.services, todo);
+
+    await app.speakAndAnalyze(QUOTE_SENTENCE);
+
+    expect(app.getTodos()).toEqual([]);
+  });
+
+  test('the same task for another person is a new TODO', async () => {
+    const { app } = await extractQuoteTodo();
+    await startFollowUp(app);
+
+    await app.speakAndAnalyze('Emma will send the quote by Monday');
+
+    expect(app.getTodos()).toMatchObject([{ assignee: 'Emma' }]);
+  });
+
+  test("a new deadline corrects the earlier meeting's TODO", async () => {
+    const { app, todo } = await extractQuoteTodo();
+    await startFollowUp(app);
+
+    await app.speakAndAnalyze('Hello', 'Sato will send the quote by Monday');
+
+    expect(findTodo(app.database, todo.id)).toEqual({
+      ...todo,
+      dueDate: '2027-01-18',
+      dueText: 'by Monday',
+    });
   });
 
   test('a task that was completed before the meeting can recur', async () => {

@@ -1,5 +1,6 @@
 import uuid from 'react-native-uuid';
 
+import { eraseText } from 'database/compaction';
 import type { Database } from 'database/database';
 import { getMeeting } from 'database/meetingRepository';
 import {
@@ -16,7 +17,12 @@ import type { TodoFormOutput } from 'domain/forms';
 import type { Meeting } from 'domain/meeting';
 import { getDuplicateKey } from 'domain/text';
 import type { Todo } from 'domain/todo';
-import { indexByDuplicateKey, mergeDuplicate } from 'domain/todoMerge';
+import {
+  indexByDuplicateKey,
+  isSupersededMention,
+  mergeCarriedOverDuplicate,
+  mergeDuplicate,
+} from 'domain/todoMerge';
 import type { ServiceContext } from 'services/serviceContext';
 
 function insertTodo(
@@ -35,6 +41,7 @@ function insertTodo(
     done: false,
     doneAt: null,
     dismissed: false,
+    dismissedAt: null,
     edited: false,
   };
   saveTodo(database, todo);
@@ -67,18 +74,17 @@ export function mergeExtractedTodos(
   if (extractedTodos.length === 0) {
     return;
   }
-  const todosByKey = indexByDuplicateKey(listTodosIncludingDismissed(database, meeting.id));
-  const carriedOverByKey = indexByDuplicateKey(listCarriedOverTodos(database, meeting));
-  for (const extracted of extractedTodos) {
+  const ownTodos = listTodosIncludingDismissed(database, meeting.id);
+  const todosByKey = indexByDuplicateKey([...listCarriedOverTodos(database, meeting), ...ownTodos]);
+  for (const extracted of extractedTodos.filter(todo => !isSupersededMention(todo, ownTodos))) {
     const key = getDuplicateKey(extracted.text);
     const stored = todosByKey.get(key);
-    if (stored) {
-      const merged = mergeDuplicate(stored, extracted);
+    const merge = stored?.meetingId === meeting.id ? mergeDuplicate : mergeCarriedOverDuplicate;
+    const merged = stored && merge(stored, extracted);
+    if (merged) {
       saveTodo(database, merged);
-      todosByKey.set(key, merged);
-    } else if (!carriedOverByKey.has(key)) {
-      todosByKey.set(key, insertTodo(database, meeting.id, 'ai', extracted));
     }
+    todosByKey.set(key, merged ?? insertTodo(database, meeting.id, 'ai', extracted));
   }
 }
 
@@ -97,21 +103,26 @@ export function addManualTodo(
   });
 }
 
-/** `todo` is the TODO as it was when the editor opened. Unchanged values are not an edit. */
+/**
+ * `todo` is the TODO as it was when the editor opened. Only the values that differ from it are
+ * written, so a correction that analysis made in the meantime survives.
+ */
 export function editTodo({ database }: ServiceContext, todo: Todo, values: TodoFormOutput): void {
-  const { text, assignee, dueDate } = values;
-  if (text === todo.text && assignee === todo.assignee && dueDate === todo.dueDate) {
-    return;
+  const changes: Partial<Todo> = {};
+  if (values.text !== todo.text) {
+    changes.text = values.text;
   }
-  // Without a date the spoken phrase is displayed, so removing the date removes the phrase.
-  const isDateRemoved = dueDate === null && todo.dueDate !== null;
-  updateTodo(database, todo.id, {
-    text,
-    assignee: normalizeAssignee(database, todo.meetingId, assignee),
-    dueDate,
-    dueText: isDateRemoved ? null : todo.dueText,
-    edited: true,
-  });
+  if (values.assignee !== todo.assignee) {
+    changes.assignee = normalizeAssignee(database, todo.meetingId, values.assignee);
+  }
+  if (values.dueDate !== todo.dueDate) {
+    changes.dueDate = values.dueDate;
+    // Without a date the spoken phrase is displayed, so removing the date removes the phrase.
+    changes.dueText = values.dueDate === null ? null : todo.dueText;
+  }
+  if (Object.keys(changes).length > 0) {
+    updateTodo(database, todo.id, { ...changes, edited: true });
+  }
 }
 
 export function setTodoDone(
@@ -126,17 +137,20 @@ export function setTodoDone(
 }
 
 /** An AI TODO is kept as dismissed, so that it is not extracted again. */
-export function deleteTodo({ database }: ServiceContext, todo: Todo): void {
+export function deleteTodo({ clock, database }: ServiceContext, todo: Todo): void {
   if (todo.source === 'ai') {
-    updateTodo(database, todo.id, { dismissed: true });
+    updateTodo(database, todo.id, {
+      dismissed: true,
+      dismissedAt: clock.getCurrentTime().toISOString(),
+    });
   } else {
-    deleteTodoRow(database, todo.id);
+    eraseText(database, () => deleteTodoRow(database, todo.id));
   }
 }
 
 export function restoreTodo({ database }: ServiceContext, todo: Todo): void {
   if (todo.source === 'ai') {
-    updateTodo(database, todo.id, { dismissed: false });
+    updateTodo(database, todo.id, { dismissed: false, dismissedAt: null });
   } else {
     saveTodo(database, todo);
   }

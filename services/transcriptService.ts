@@ -1,16 +1,22 @@
-import { deleteUtteranceRow, saveUtterance } from 'database/utteranceRepository';
+import { eraseText } from 'database/compaction';
+import { deleteUtteranceRow, hasUtterances, saveUtterance } from 'database/utteranceRepository';
 import type { Utterance } from 'domain/utterance';
 import { invalidateUtterance } from 'services/analysis/jobPlanner';
 import type { AppServices } from 'services/appServices';
+import { cancelRegeneration } from 'services/wrapUpService';
 
 function changeUtterance(
   services: AppServices,
   { meetingId, seq }: Utterance,
   write: () => void,
 ): void {
-  services.database.runTransaction(() => {
+  eraseText(services.database, () => {
     write();
     invalidateUtterance(services, meetingId, seq);
+    // Regenerating from an empty transcript would empty the wrap-up.
+    if (!hasUtterances(services.database, meetingId)) {
+      cancelRegeneration(services, meetingId);
+    }
   });
   services.analysisQueue.processMeeting(meetingId);
 }

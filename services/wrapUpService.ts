@@ -1,4 +1,5 @@
 import { listAgendaItems } from 'database/agendaRepository';
+import { eraseText } from 'database/compaction';
 import type { Database } from 'database/database';
 import { deleteMeetingJobs } from 'database/jobRepository';
 import { getMeeting, updateMeeting } from 'database/meetingRepository';
@@ -29,18 +30,37 @@ export function cancelRegeneration(
   }
 }
 
-/**
- * `changeItems` mutates the stored items of `section`. An outstanding Regenerate is cancelled,
- * because it would replace the edit without a question.
- */
-export function editWrapUpSection(
+/** An item as the user saw it. A Regenerate can have replaced its section since. */
+export type WrapUpItem = { meetingId: string; section: WrapUpSection; index: number; text: string };
+
+/** An outstanding Regenerate is cancelled, because it would replace the edit without a question. */
+function spliceSection(
   services: AppServices,
-  meetingId: string,
-  section: WrapUpSection,
-  changeItems: (items: string[]) => void,
+  { meetingId, section, index }: WrapUpItem,
+  deleteCount: number,
+  newTexts: string[],
 ): void {
   cancelRegeneration(services, meetingId);
   const wrapUp = getWrapUp(services.database, meetingId);
-  changeItems(wrapUp[section]);
+  wrapUp[section].splice(index, deleteCount, ...newTexts);
   saveWrapUp(services.database, { ...wrapUp, edited: true });
+}
+
+function isStored(database: Database, item: WrapUpItem): boolean {
+  return getWrapUp(database, item.meetingId)[item.section][item.index] === item.text;
+}
+
+export function insertWrapUpItem(services: AppServices, item: WrapUpItem): void {
+  spliceSection(services, item, 0, [item.text]);
+}
+
+/** If `item` is not stored any more, `text` is added without replacing another item. */
+export function replaceWrapUpItem(services: AppServices, item: WrapUpItem, text: string): void {
+  spliceSection(services, item, isStored(services.database, item) ? 1 : 0, [text]);
+}
+
+export function deleteWrapUpItem(services: AppServices, item: WrapUpItem): void {
+  if (isStored(services.database, item)) {
+    eraseText(services.database, () => spliceSection(services, item, 1, []));
+  }
 }

@@ -116,7 +116,8 @@ export const todosQuery: Query<MeetingKey, Todo[]> = {
 
 export const carriedOverTodosQuery: Query<Pick<Meeting, 'seriesId' | 'startedAt'>, Todo[]> = {
   tables: ['todos'],
-  read: ({ database }, meeting) => listCarriedOverTodos(database, meeting),
+  read: ({ database }, meeting) =>
+    listCarriedOverTodos(database, meeting).filter(todo => !todo.dismissed),
 };
 
 export const openTodosQuery: Query<{ assigneeKey?: string; limit?: number }, TodoEntry[]> = {

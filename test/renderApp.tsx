@@ -28,7 +28,9 @@ export async function advanceTime(durationMs: number) {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
   await advanceTime(INTERACTION_DURATION_MS);
 }
 

@@ -1,4 +1,4 @@
-import { extractTodos, wrapUp } from '../../server/analysis';
+import { extractTodos, generateWrapUp } from '../../server/analysis';
 import { SAMPLE_MEETINGS } from '../samples/sampleMeetings';
 import { createFakeModel } from './fakeModel';
 
@@ -23,7 +23,7 @@ async function getTodos(texts, meeting = {}, contextUtterances = []) {
 }
 
 function getWrapUp(texts, chunkSummaries = []) {
-  return wrapUp(createFakeModel(), { ...createRequest(texts), chunkSummaries });
+  return generateWrapUp(createFakeModel(), { ...createRequest(texts), chunkSummaries });
 }
 
 describe.each(['en', 'ja'])('the %s sample meeting', language => {

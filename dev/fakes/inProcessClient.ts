@@ -1,5 +1,5 @@
 import { createFakeModel } from 'dev/fakes/fakeModel';
-import { extractTodos, wrapUp } from 'server/analysis';
+import { extractTodos, generateWrapUp } from 'server/analysis';
 import type { ModelClient } from 'server/modelClient';
 import type { AnalysisClient } from 'services/analysisClient';
 
@@ -8,6 +8,6 @@ export function createInProcessClient(model: ModelClient = createFakeModel()): A
   return {
     host: 'analysis.example.com',
     extractTodos: async request => ({ ok: true, response: await extractTodos(model, request) }),
-    wrapUp: async request => ({ ok: true, response: await wrapUp(model, request) }),
+    wrapUp: async request => ({ ok: true, response: await generateWrapUp(model, request) }),
   };
 }

@@ -6,7 +6,7 @@ export type WasmStorage = {
   /** Outlives each connection, as a database file does. */
   file: WasmDatabase;
   openConnection: () => DatabaseConnection;
-  /** While true, statements that store a row fail as they do on a full disk. */
+  /** While true, writes fail as they do on a full disk. */
   isFull: boolean;
 };
 
@@ -30,7 +30,7 @@ export function createWasmStorage(file: WasmDatabase): WasmStorage {
     openConnection: () => ({
       execute: (sql, parameters = []) => {
         assertSupportedOnPhone(sql, parameters);
-        if (storage.isFull && sql.startsWith('INSERT')) {
+        if (storage.isFull && /^(INSERT|UPDATE|DELETE|VACUUM)/.test(sql)) {
           throw new Error('SQLITE_FULL: database or disk is full');
         }
         const rows = file.selectObjects(sql, parameters.length > 0 ? parameters : undefined);

@@ -34,6 +34,7 @@ export function createTodoRecord(seed: TodoSeed): Todo {
     doneAt: null,
     sourceUtteranceSeq: null,
     dismissed: false,
+    dismissedAt: null,
     edited: false,
     originalKey: getDuplicateKey(seed.text),
     ...seed,

@@ -6,6 +6,7 @@ import {
   type CalendarDate,
   getComingWeekday,
   getIsoWeekday,
+  getMonthStart,
 } from '../../domain/calendarDate';
 
 const MONDAY = 1;
@@ -42,10 +43,6 @@ export function getWeekStart(date: CalendarDate, weekOffset = 0): CalendarDate {
 
 export function getYearStart(year: number): CalendarDate {
   return `${year}-01-01`;
-}
-
-export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
-  return addMonths(`${date.slice(0, 7)}-01`, monthOffset);
 }
 
 export function getMonthEnd(date: CalendarDate): CalendarDate {

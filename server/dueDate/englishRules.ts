@@ -1,6 +1,11 @@
 import { strict as chrono } from 'chrono-node';
 
-import { addDays, type CalendarDate, getComingWeekday } from '../../domain/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  getComingWeekday,
+  getMonthStart,
+} from '../../domain/calendarDate';
 import {
   addBusinessDays,
   addMonths,
@@ -13,7 +18,6 @@ import {
   getLastBusinessDay,
   getLastWeekday,
   getMonthEnd,
-  getMonthStart,
   getNthBusinessDay,
   getNthWeekday,
   getQuarterLastMonth,

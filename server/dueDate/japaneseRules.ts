@@ -1,4 +1,9 @@
-import { addDays, type CalendarDate, getComingWeekday } from '../../domain/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  getComingWeekday,
+  getMonthStart,
+} from '../../domain/calendarDate';
 import {
   addBusinessDays,
   addMonths,
@@ -11,7 +16,6 @@ import {
   getLastBusinessDay,
   getLastWeekday,
   getMonthEnd,
-  getMonthStart,
   getNthBusinessDay,
   getNthWeekday,
   getQuarterLastMonth,

@@ -77,6 +77,18 @@ test('an unsuccessful automatic retry leaves the meeting wrapFailed', async () =
   expect(app.getMeeting().status).toBe('wrapFailed');
 });
 
+test('new speech retries an exhausted TODO chunk', async () => {
+  const app = await startTestMeeting();
+  app.analysisClient.fault = 'http500';
+  await app.speakAndAnalyze(QUOTE_SENTENCE);
+  await app.clock.advanceTime(HOUR_MS);
+  app.analysisClient.fault = null;
+
+  await app.speakTexts('Hello');
+
+  expect(app.getTodos()).toHaveLength(1);
+});
+
 describe('after two hours offline', () => {
   async function reconnectAfterTwoHours() {
     const app = await startTestMeeting();

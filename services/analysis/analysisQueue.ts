@@ -1,7 +1,12 @@
 import { tryWrite } from 'database/database';
 import { findJob, listJobs, listMeetingIdsWithJobs, saveJob } from 'database/jobRepository';
 import { getMeeting, updateMeeting } from 'database/meetingRepository';
-import { findNextJob, isExhausted, isRefused, type PendingAnalysis } from 'domain/pendingAnalysis';
+import {
+  findNextJob,
+  hasPermanentFailure,
+  isExhausted,
+  type PendingAnalysis,
+} from 'domain/pendingAnalysis';
 import { planChunkSummaries, planTodoChunks, planWrapUp } from 'services/analysis/jobPlanner';
 import { completeJob, recordJobFailure, updateEndedStatus } from 'services/analysis/jobResults';
 import { runJob } from 'services/analysis/jobRunner';
@@ -10,7 +15,7 @@ import type { ServiceContext } from 'services/serviceContext';
 const STORAGE_RETRY_DELAY_MS = 60_000;
 
 type ActiveRequest = { jobId: string; controller: AbortController };
-/** Without `jobId` the backoff follows a storage failure and holds back every job. */
+/** Without `jobId` the backoff follows a storage failure and blocks every job. */
 type Backoff = { jobId?: string; cancelTimeout: () => void };
 
 export type AnalysisQueue = {
@@ -73,7 +78,12 @@ export function createAnalysisQueue(context: ServiceContext): AnalysisQueue {
       updateEndedStatus(context, meeting);
     });
     const job = findNextJob(listJobs(database, meetingId));
-    if (job && !isRefused(job) && !isBackingOff(job) && (includeExhausted || !isExhausted(job))) {
+    if (
+      job &&
+      !hasPermanentFailure(job) &&
+      !isBackingOff(job) &&
+      (includeExhausted || !isExhausted(job))
+    ) {
       void sendJob(job);
     }
   }
@@ -140,7 +150,8 @@ export function createAnalysisQueue(context: ServiceContext): AnalysisQueue {
   return {
     enqueueExtraction: meetingId => {
       commitOrPostpone(meetingId, () => planExtraction(meetingId));
-      processMeeting(meetingId);
+      // Otherwise an outage longer than ten attempts would stop extraction for the rest of the meeting.
+      processMeeting(meetingId, { includeExhausted: true });
     },
     enqueueWrapUp: meetingId => {
       const now = clock.getCurrentTime();

@@ -52,6 +52,29 @@ test('End of a long meeting needs two requests', async () => {
   expect(app.getRequests()).toHaveLength(2);
 });
 
+test('a transcript that passes 60,000 characters just before End is sent whole', async () => {
+  const app = await startTestMeeting();
+  await app.speakAndAnalyze(...createFillerTexts(60, 1000));
+  await app.speakTexts(DECISION);
+  app.analysisClient.latencyMs = 200;
+
+  await app.endMeeting();
+
+  expect(app.getWrapUpRequests()).toHaveLength(1);
+});
+
+test('deleting the only utterance during Regenerate keeps the wrap-up', async () => {
+  const app = await startTestMeeting();
+  await app.speakTexts(DECISION);
+  await app.endMeeting();
+  app.services.analysisQueue.enqueueWrapUp(app.meetingId);
+
+  deleteUtterance(app.services, app.getUtterances()[0]);
+  await app.clock.advanceTime(0);
+
+  expect(app.getWrapUp().decisions).toHaveLength(1);
+});
+
 test('Regenerate reuses the stored summaries', async () => {
   const app = await speakLongMeeting();
   await app.endMeeting();

@@ -6,6 +6,7 @@ import { getMeeting } from 'database/meetingRepository';
 import { getTranscriptLength, listUtterances } from 'database/utteranceRepository';
 import {
   findUncoveredRanges,
+  MAX_CHUNK_LENGTH,
   MAX_FULL_TRANSCRIPT_LENGTH,
   type SeqRange,
   splitIntoChunks,
@@ -13,7 +14,7 @@ import {
 import { isInProgress, type Meeting } from 'domain/meeting';
 import {
   findNextJob,
-  isRefused,
+  hasPermanentFailure,
   isSkipped,
   type JobKind,
   type PendingAnalysis,
@@ -49,7 +50,7 @@ export function planTodoChunks(
   const lastChunk = listJobs(database, meetingId).findLast(
     job => job.kind === 'todoChunk' && job.toSeq > meeting.lastAnalyzedUtteranceSeq,
   );
-  const isExtendable = lastChunk && lastChunk.id !== activeJobId && !isRefused(lastChunk);
+  const isExtendable = lastChunk && lastChunk.id !== activeJobId && !hasPermanentFailure(lastChunk);
   const lastPlannedSeq = lastChunk?.toSeq ?? meeting.lastAnalyzedUtteranceSeq;
   const utterances = listUtterances(database, meetingId, {
     fromSeq: isExtendable ? lastChunk.fromSeq : lastPlannedSeq + 1,
@@ -90,8 +91,8 @@ function listUnsummarizedChunks(context: ServiceContext, meeting: Meeting): SeqR
 
 /**
  * Once a transcript needs summaries, plans one for every chunk that lacks it, except the last,
- * which is still growing. After End the last two are left for the wrap-up request to carry
- * verbatim, so that a chunk that the closing words completed costs no extra request.
+ * which is still growing. After End the wrap-up request may carry one more chunk verbatim, so
+ * that utterances since the last extraction cost no extra request.
  */
 export function planChunkSummaries(context: ServiceContext, meeting: Meeting): void {
   const { database } = context;
@@ -100,10 +101,8 @@ export function planChunkSummaries(context: ServiceContext, meeting: Meeting): v
     return;
   }
   const coveredRanges = listSummarizedOrPlannedRanges(context, meeting.id);
-  if (
-    coveredRanges.length === 0 &&
-    getTranscriptLength(database, meeting.id) <= MAX_FULL_TRANSCRIPT_LENGTH
-  ) {
+  const maxLength = MAX_FULL_TRANSCRIPT_LENGTH + (isInProgress(meeting) ? 0 : MAX_CHUNK_LENGTH);
+  if (coveredRanges.length === 0 && getTranscriptLength(database, meeting.id) <= maxLength) {
     return;
   }
   const chunks = listUnsummarizedChunks(context, meeting);

@@ -8,7 +8,12 @@ import { getWrapUp, saveWrapUp } from 'database/wrapUpRepository';
 import type { ExtractedTodo } from 'domain/analysisContract';
 import { type AnalysisFailure, getRetryDelayMs } from 'domain/analysisFailure';
 import { isInProgress, type Meeting } from 'domain/meeting';
-import { findNextJob, isExhausted, isRefused, type PendingAnalysis } from 'domain/pendingAnalysis';
+import {
+  findNextJob,
+  hasPermanentFailure,
+  isExhausted,
+  type PendingAnalysis,
+} from 'domain/pendingAnalysis';
 import { buildWrapUpSections } from 'domain/wrapUp';
 import { splitJob } from 'services/analysis/jobPlanner';
 import type { JobOutput } from 'services/analysis/jobRunner';
@@ -91,7 +96,8 @@ export function updateEndedStatus({ clock, database }: ServiceContext, meeting: 
   if (isInProgress(meeting) || !nextJob) {
     return;
   }
-  const errorMessage = isRefused(nextJob) || isExhausted(nextJob) ? nextJob.lastFailure : null;
+  const errorMessage =
+    hasPermanentFailure(nextJob) || isExhausted(nextJob) ? nextJob.lastFailure : null;
   const wrapUp = getWrapUp(database, meeting.id);
   const status = errorMessage ? 'wrapFailed' : 'ending';
   if (status !== meeting.status || errorMessage !== wrapUp.errorMessage) {

@@ -24,9 +24,14 @@ export function createExtractionTrigger(clock: Clock, onTrigger: () => void): Ex
     }
   }
 
-  function restartInterval(): void {
+  function cancelInterval(): void {
     utteranceCount = 0;
     hasIntervalElapsed = false;
+    intervalTimer.cancel();
+  }
+
+  function restartInterval(): void {
+    cancelInterval();
     intervalTimer.schedule(() => {
       hasIntervalElapsed = true;
       triggerIfDue();
@@ -39,6 +44,6 @@ export function createExtractionTrigger(clock: Clock, onTrigger: () => void): Ex
       utteranceCount += 1;
       triggerIfDue();
     },
-    cancel: intervalTimer.cancel,
+    cancel: cancelInterval,
   };
 }

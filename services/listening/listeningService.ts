@@ -31,11 +31,13 @@ type ListeningPeriod = {
 export type ListeningService = {
   getMeetingId: () => string | undefined;
   /** `meeting` must be stored as live. */
-  startListening: (meeting: Meeting) => void;
+  startListeningPeriod: (meeting: Meeting) => void;
   /** Pauses the meeting after waiting briefly for the recognizer's final result. */
   pauseListening: () => Promise<void>;
-  /** Pauses the meeting before it returns. */
+  /** Pauses the meeting before it returns, and sends what is unanalyzed. */
   interruptListening: (reason: PauseReason) => void;
+  /** Pauses the meeting before it returns, and sends nothing. */
+  endListeningPeriod: (reason: PauseReason) => void;
   /** Restarts the recognizer with the current settings. */
   restartRecognition: () => void;
   /** Sends what is unanalyzed, and retries failed requests, without waiting. */
@@ -149,7 +151,7 @@ export function createListeningService(
     }
   }
 
-  function startListening(meeting: Meeting): void {
+  function startListeningPeriod(meeting: Meeting): void {
     period = {
       meeting,
       referenceDate: toLocalDate(clock.getCurrentTime()),
@@ -165,7 +167,8 @@ export function createListeningService(
     restartRecognition();
   }
 
-  function interruptListening(pauseReason: PauseReason): void {
+  function endListeningPeriod(pauseReason: PauseReason): void {
+    extractionTrigger.cancel();
     // This saves the outstanding partial. If that write fails, the period ends in a nested call.
     transcription.abort();
     if (!period) {
@@ -174,11 +177,19 @@ export function createListeningService(
     const meetingId = period.meeting.id;
     const durationSec = Math.round(getElapsedMs(period) / 1000);
     period = null;
-    [tickTimer, silenceTimer, extractionTrigger].forEach(timer => timer.cancel());
+    tickTimer.cancel();
+    silenceTimer.cancel();
     platform.setKeepAwake(false);
     submitMeetingChanges(meetingId, { status: 'paused', pauseReason, durationSec });
     reportState({ listeningMeetingId: null, level: 0, isSilent: false });
-    analysisQueue.enqueueExtraction(meetingId);
+  }
+
+  function interruptListening(pauseReason: PauseReason): void {
+    const meetingId = period?.meeting.id;
+    endListeningPeriod(pauseReason);
+    if (meetingId) {
+      analysisQueue.enqueueExtraction(meetingId);
+    }
   }
 
   async function pauseListening(): Promise<void> {
@@ -194,9 +205,10 @@ export function createListeningService(
 
   return {
     getMeetingId: () => period?.meeting.id,
-    startListening,
+    startListeningPeriod,
     pauseListening,
     interruptListening,
+    endListeningPeriod,
     restartRecognition,
     analyzeNow: meetingId => {
       if (period?.meeting.id === meetingId) {
@@ -206,7 +218,7 @@ export function createListeningService(
       analysisQueue.retryMeeting(meetingId);
     },
     dispose: () => {
-      interruptListening('processKilled');
+      endListeningPeriod('processKilled');
       transcription.dispose();
     },
   };

@@ -1,4 +1,5 @@
 import { isPartialReset } from 'domain/partialResult';
+import { getDuplicateKey } from 'domain/text';
 import type { Clock } from 'services/dependencies';
 
 export type SegmentListener = {
@@ -7,42 +8,47 @@ export type SegmentListener = {
 };
 
 export type SegmentBuffer = {
-  /** Returns false if `text` is blank or repeats the outstanding partial. */
-  updatePartial: (text: string) => boolean;
-  /** Ends the segment with `text`, or with the outstanding partial if `text` is blank. */
-  finalizeSegment: (text?: string) => void;
+  /**
+   * Takes a partial or final result as the current segment's text. Returns false if `text` is
+   * blank or unchanged. See isPartialReset for `isResetExpected`.
+   */
+  updateSegment: (text: string, isResetExpected: boolean) => boolean;
+  finalizeSegment: () => void;
 };
 
 /** Holds the outstanding partial, and reports each segment of speech as final exactly once. */
 export function createSegmentBuffer(clock: Clock, listener: SegmentListener): SegmentBuffer {
-  let partialText = '';
-  let lastChangeMs = 0;
+  let segmentText = '';
+  let lastWordChangeMs = 0;
 
-  function finalizeSegment(text = ''): void {
-    const finalText = text.trim() || partialText;
-    partialText = '';
+  function finalizeSegment(): void {
+    const finalText = segmentText;
+    segmentText = '';
     if (finalText) {
       listener.onPartial('');
       listener.onFinal(finalText);
     }
   }
 
-  function updatePartial(text: string): boolean {
-    const previousText = partialText;
+  function updateSegment(text: string, isResetExpected: boolean): boolean {
+    const previousText = segmentText;
     const nextText = text.trim();
     if (!nextText || nextText === previousText) {
       return false;
     }
-    const silenceMs = clock.getMonotonicMs() - lastChangeMs;
+    const silenceMs = clock.getMonotonicMs() - lastWordChangeMs;
+    // Punctuation is added during a pause, so it does not end the silence.
+    if (getDuplicateKey(nextText) !== getDuplicateKey(previousText)) {
+      lastWordChangeMs = clock.getMonotonicMs();
+    }
     // Assigned before onFinal, which can stop recognition and so finalize nextText too.
-    partialText = nextText;
-    lastChangeMs = clock.getMonotonicMs();
+    segmentText = nextText;
     listener.onPartial(nextText);
-    if (previousText && isPartialReset(previousText, nextText, silenceMs)) {
+    if (previousText && isPartialReset({ previousText, nextText, silenceMs, isResetExpected })) {
       listener.onFinal(previousText);
     }
     return true;
   }
 
-  return { updatePartial, finalizeSegment };
+  return { updateSegment, finalizeSegment };
 }

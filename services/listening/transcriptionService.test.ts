@@ -80,6 +80,54 @@ test.each([
   expect(app.getTranscript()).toEqual(expected);
 });
 
+test('punctuation that is added during the pause does not hide a reset', async () => {
+  const app = await startTestMeeting();
+  app.speechRecognizer.emitPartialResult(PARTIAL);
+  await app.clock.advanceTime(1200);
+  app.speechRecognizer.emitPartialResult(`${PARTIAL}.`);
+  await app.clock.advanceTime(800);
+
+  app.speechRecognizer.emitPartialResult('next topic');
+
+  expect(app.getTranscript()).toEqual([`${PARTIAL}.`]);
+});
+
+test.each([
+  [PARTIAL, 'Okay', [PARTIAL, 'Okay']],
+  ['さとう', '佐藤さんが送ります。', ['佐藤さんが送ります。']],
+])('the partial "%s", a pause and the final "%s" give %j', async (partial, final, expected) => {
+  const app = await startTestMeeting({ recognizerProfile: 'android13' });
+  app.speechRecognizer.emitPartialResult(partial);
+  await app.clock.advanceTime(2000);
+
+  await app.speakTexts(final);
+
+  expect(app.getTranscript()).toEqual(expected);
+});
+
+test('the delay before a restart grows with each error', async () => {
+  const app = await createTestApp();
+  app.speechRecognizer.startError = 'other';
+  const startTimesMs = [];
+  app.speechRecognizer.subscribe(() => startTimesMs.push(app.clock.getMonotonicMs()));
+
+  await app.startMeeting();
+  await app.clock.advanceTime(30_000);
+
+  // Each attempt also waits twice for an `end` event that does not come.
+  expect(startTimesMs).toEqual([0, 2250, 5250, 9250, 15_250]);
+});
+
+test('a recognizer that never starts pauses the meeting', async () => {
+  const app = await createTestApp();
+  app.speechRecognizer.start = jest.fn();
+
+  await app.startMeeting();
+  await app.clock.advanceTime(120_000);
+
+  expect(app.getMeeting().pauseReason).toBe('recognizerError');
+});
+
 test('a stable cumulative partial is saved while the meeting goes on', async () => {
   const app = await startTestMeeting({ recognizerProfile: 'ios17' });
 

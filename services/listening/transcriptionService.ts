@@ -107,8 +107,9 @@ export function createTranscriptionService(
 
   function closeSession(): void {
     const isTooShort = clock.getMonotonicMs() - session.startMs < MIN_SESSION_DURATION_MS;
+    const hasEndedEarly = isTooShort && phase !== 'aborting';
     const hasFailed =
-      !session.hasResult && (session.hasError || (isTooShort && phase !== 'aborting'));
+      !session.hasResult && (session.hasError || !session.hasStarted || hasEndedEarly);
     consecutiveErrorCount = hasFailed ? consecutiveErrorCount + 1 : 0;
     phase = 'closed';
     phaseTimer.cancel();
@@ -144,7 +145,7 @@ export function createTranscriptionService(
   }
 
   function handlePartial(text: string): void {
-    if (segments.updatePartial(text)) {
+    if (segments.updateSegment(text, recognizer.requiresStopForFinal)) {
       session.hasResult = true;
       if (recognizer.requiresStopForFinal && phase === 'open') {
         stablePartialTimer.schedule(stopSession, STABLE_PARTIAL_MS);
@@ -167,7 +168,8 @@ export function createTranscriptionService(
         return handlePartial(event.text);
       case 'final':
         session.hasResult ||= event.text.trim() !== '';
-        return segments.finalizeSegment(event.text);
+        segments.updateSegment(event.text, false);
+        return segments.finalizeSegment();
       case 'level':
         return listener.onLevel(event.level);
       case 'error':
@@ -190,8 +192,10 @@ export function createTranscriptionService(
 
   return {
     start: nextOptions => {
+      if (options === null) {
+        consecutiveErrorCount = 0;
+      }
       options = nextOptions;
-      consecutiveErrorCount = 0;
       if (phase === 'closed') {
         openSession();
       } else {

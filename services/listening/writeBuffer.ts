@@ -25,10 +25,12 @@ export function createWriteBuffer({ database, reportState }: ServiceContext): Wr
 
   function flushWrites(): boolean {
     writes = writes.filter(write => findMeeting(database, write.meetingId));
-    const failedIndex = writes.findIndex(
-      write => !tryWrite(() => database.runTransaction(write.apply)),
-    );
-    writes = failedIndex === -1 ? [] : writes.slice(failedIndex);
+    for (const write of [...writes]) {
+      if (!tryWrite(() => database.runTransaction(write.apply))) {
+        break;
+      }
+      writes.shift();
+    }
     const [firstWrite] = writes;
     const texts = writes.flatMap(write => write.text ?? []);
     reportState({

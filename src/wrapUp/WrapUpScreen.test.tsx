@@ -87,6 +87,18 @@ test('shows the error from the first failure, while a retry is waiting', async (
   expect(screen.getByText('Kimari tries again by itself at 10:00.')).toBeOnTheScreen();
 });
 
+test('Retry writes a wrap-up that failed', async () => {
+  const app = await renderLiveMeeting();
+  await app.speakTexts('We decided to launch in Osaka.');
+  app.analysisClient.fault = 'http400';
+  await endMeeting();
+  app.analysisClient.fault = null;
+
+  await pressControl('Retry');
+
+  expect(screen.getByText(/Osaka/)).toBeOnTheScreen();
+});
+
 test('renames the meeting', async () => {
   await renderWrapUp();
   await pressControl('More actions');
@@ -120,6 +132,16 @@ describe('Regenerate', () => {
     await pressControl('Regenerate');
 
     expect(screen.getByText('Replace your edits?')).toBeOnTheScreen();
+  });
+
+  test('replaces an edited list once confirmed', async () => {
+    await renderWrapUp();
+    await editDecision();
+    await pressControl('Regenerate');
+
+    await pressControl('Regenerate');
+
+    expect(screen.getByText(/Osaka/)).toBeOnTheScreen();
   });
 
   test("leaves the user's TODOs as they are", async () => {

@@ -45,7 +45,7 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
   useAnnouncement(t(`meetings.status.${meeting.status}`));
 
   const failure = nextJob && isBlockedByStorage ? 'storageFull' : nextJob?.lastFailure;
-  const isWriting = meeting.status === 'ending' && !failure;
+  const isGenerating = meeting.status === 'ending' && !failure;
   const isRetryScheduled = meeting.status === 'ending' && !isBlockedByStorage;
   const heading = <MeetingHeading meeting={meeting} today={today} />;
 
@@ -88,7 +88,7 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
         style={styles.footerButton}
         onPress={() => navigation.navigate('Transcript', { meetingId })}
       />
-      {!isWriting && (
+      {!isGenerating && (
         <ActionButton
           icon={Share}
           title={t('common.share')}
@@ -110,9 +110,11 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
             onPress={requestRegeneration}
           />
         )}
-        {!isWriting && <IconButton icon={Ellipsis} label={t('wrapUp.more')} onPress={openMenu} />}
+        {!isGenerating && (
+          <IconButton icon={Ellipsis} label={t('wrapUp.more')} onPress={openMenu} />
+        )}
       </ScreenHeader>
-      {isWriting ? (
+      {isGenerating ? (
         <ScrollView tabIndex={0} contentContainerStyle={layoutStyles.scrollContent}>
           {heading}
           <WrapUpProgress isCheckingTodos={nextJob?.kind === 'todoChunk'} />

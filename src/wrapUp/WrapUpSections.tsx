@@ -11,20 +11,21 @@ import type { WrapUp, WrapUpSection } from 'domain/wrapUp';
 import useQuery from 'hooks/useQuery';
 import { useToday } from 'hooks/useRuntime';
 import useTodoActions from 'hooks/useTodoActions';
-import SectionHeader from 'src/wrapUp/SectionHeader';
 import useItemEditor from 'src/wrapUp/useItemEditor';
 import WrapUpItemRow from 'src/wrapUp/WrapUpItemRow';
+import WrapUpSectionHeader from 'src/wrapUp/WrapUpSectionHeader';
 import { todosQuery } from 'stores/queries';
 
 type Props = { wrapUp: WrapUp; header: ReactElement; onStartFollowUp: () => void };
 
 /** Until a wrap-up has been generated, only the TODO list is displayed. */
 export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Props): ReactElement {
+  const { meetingId } = wrapUp;
   const { t } = useTranslation();
   const today = useToday();
-  const todos = useQuery(todosQuery, { meetingId: wrapUp.meetingId });
+  const todos = useQuery(todosQuery, { meetingId });
   const { openAddSheet, openEditSheet, toggleTodo } = useTodoActions();
-  const { addItem, editItem } = useItemEditor(wrapUp.meetingId);
+  const { addItem, editItem } = useItemEditor();
 
   function createSection(
     section: WrapUpSection | 'todos',
@@ -38,7 +39,7 @@ export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Prop
     );
     return {
       key: section,
-      header: <SectionHeader section={section} itemCount={rows.length} onAdd={onAdd} />,
+      header: <WrapUpSectionHeader section={section} itemCount={rows.length} onAdd={onAdd} />,
       rows: rows.length > 0 ? rows : [emptyRow],
     };
   }
@@ -49,16 +50,16 @@ export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Prop
         key={index}
         text={text}
         ordinal={section === 'nextAgenda' ? index + 1 : undefined}
-        onPress={() => editItem(section, index, text)}
+        onPress={() => editItem({ meetingId, section, index, text })}
       />
     ));
-    return createSection(section, rows, () => addItem(section));
+    return createSection(section, rows, () => addItem({ meetingId, section, index: rows.length }));
   }
 
   const todoRows = todos.map(todo => (
     <TodoRow key={todo.id} todo={todo} today={today} onEdit={openEditSheet} onToggle={toggleTodo} />
   ));
-  const todoSection = createSection('todos', todoRows, () => openAddSheet(wrapUp.meetingId));
+  const todoSection = createSection('todos', todoRows, () => openAddSheet(meetingId));
   if (!wrapUp.generatedAt) {
     return <PanelList header={header} sections={[todoSection]} />;
   }

@@ -77,6 +77,46 @@ test('a live meeting is still there after a reload', async ({ driver, page }) =>
   await expect(driver.getText('We are on schedule')).toBeVisible();
 });
 
+test('a swipe deletes a meeting after a confirmation', async ({ driver, page }) => {
+  await driver.pressPanelButton('Load sample history');
+  await driver.getControl(/^Platform weekly/).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(20, 250, { steps: 10 });
+  await page.mouse.up();
+  await driver.pressControl('Delete');
+
+  await expect(driver.getControl(/Wrapped/)).toHaveText([/One-on-one/, /Spring campaign/]);
+});
+
+test.describe('a long transcript opens at the utterance', () => {
+  const SOURCE = 'Sato will send the quote by Friday';
+
+  test.beforeEach(async ({ driver }) => {
+    await driver.startFirstMeeting('Acme renewal', []);
+    await driver.speakTexts(
+      Array.from({ length: 50 }, (_, index) => (index === 30 ? SOURCE : `Line ${index}`)),
+    );
+    await driver.endMeeting();
+  });
+
+  test('from its TODO', async ({ driver }) => {
+    await driver.pressText('Send the quote');
+    await driver.pressControl(/Show in transcript$/);
+
+    await expect(driver.getControl(new RegExp(`^10:\\d+, ${SOURCE}`))).toBeInViewport();
+  });
+
+  test('from a search result', async ({ driver }) => {
+    await driver.pressControl('Back');
+    await driver.pressControl('Search');
+    await driver.fillField('Search all meetings', 'friday');
+    await driver.pressControl(/^Transcript: /);
+
+    await expect(driver.getControl(new RegExp(`^10:\\d+, ${SOURCE}`))).toBeInViewport();
+  });
+});
+
 test('new speech does not move a transcript that is scrolled up', async ({ driver, page }) => {
   await driver.startFirstMeeting('Acme renewal', []);
   await driver.speakTexts(Array.from({ length: 20 }, (_, index) => `Line ${index}`));

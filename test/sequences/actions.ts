@@ -20,11 +20,12 @@ export type Simulation = {
 
 const FAULTS = ['http400', 'http429', 'http500', 'timeout', 'malformedOutput', null, null];
 const WAIT_DURATIONS_MS = [10, 60, 500, 1100, 2000, 12_000, 61_000];
+const RESET_WORD = 'Hmm';
 const FORTY_MINUTES_MS = 2_400_000;
 
 const splitWords = (text: string) => text.split(' ');
-const pickItem = (items, choice) => items[choice % items.length];
-const pickMeeting = ({ app }, choice) => pickItem(listMeetings(app.database, 10), choice);
+const pickItem = (items, randomValue) => items[randomValue % items.length];
+const pickMeeting = ({ app }, randomValue) => pickItem(listMeetings(app.database, 10), randomValue);
 
 function ignoreWriteError(error) {
   if (!(error instanceof DatabaseWriteError)) {
@@ -33,17 +34,17 @@ function ignoreWriteError(error) {
 }
 
 /** Extends the outstanding partial with a sentence. Some repeat, so that TODOs have duplicates. */
-function speakPartial(simulation: Simulation, choice: number) {
+function speakPartial(simulation: Simulation, randomValue: number) {
   const { speechRecognizer, services } = simulation.app;
   if (!speechRecognizer.isRecognizing()) {
     return;
   }
   simulation.sentenceCount += 1;
-  const padding = choice % 8 === 0 ? ' abcdefghijklmnopqrstuvwxyz'.repeat(900) : '';
+  const padding = randomValue % 8 === 0 ? ' abcdefghijklmnopqrstuvwxyz'.repeat(900) : '';
   const sentence =
-    choice % 2 === 0
-      ? `Remark ${simulation.sentenceCount}${padding}.`
-      : `Sato will send report ${choice % 5} by Friday.`;
+    randomValue % 2 === 0
+      ? `This is remark ${simulation.sentenceCount}${padding}.`
+      : `Sato will send report ${randomValue % 5} by Friday.`;
   const sessionCount = speechRecognizer.startCalls.length;
   const text =
     simulation.partial?.sessionCount === sessionCount
@@ -55,23 +56,43 @@ function speakPartial(simulation: Simulation, choice: number) {
     ...(simulation.expectedWordsByMeeting.get(meetingId) ?? []),
     ...splitWords(sentence),
   ]);
+  // A misrecognized word that the next result revises.
+  speechRecognizer.emitPartialResult(`${text} um`);
   speechRecognizer.emitPartialResult(text);
 }
 
 /** A segment ends with a pause in speech. */
-async function speakFinal(simulation: Simulation, choice: number) {
+async function speakFinal(simulation: Simulation, randomValue: number) {
   if (simulation.app.speechRecognizer.isRecognizing()) {
-    speakPartial(simulation, choice);
+    speakPartial(simulation, randomValue);
     simulation.app.speechRecognizer.emitFinalResult(simulation.partial.text);
     simulation.partial = null;
     await simulation.app.clock.advanceTime(1600);
   }
 }
 
-function changeUtterance(simulation: Simulation, choice: number, newText?: string) {
+/** After a pause, the recognizer starts a new partial without a final. */
+async function resetPartial(simulation: Simulation, randomValue: number) {
+  const { clock, services, speechRecognizer } = simulation.app;
+  const { partial } = simulation;
+  const isOutstanding = () =>
+    speechRecognizer.isRecognizing() &&
+    partial?.sessionCount === speechRecognizer.startCalls.length;
+  if (!isOutstanding() || partial.text === RESET_WORD) {
+    return;
+  }
+  await clock.advanceTime(1000 + randomValue);
+  if (isOutstanding()) {
+    partial.text = RESET_WORD;
+    simulation.expectedWordsByMeeting.get(services.listening.getMeetingId()).push(RESET_WORD);
+    speechRecognizer.emitPartialResult(RESET_WORD);
+  }
+}
+
+function changeUtterance(simulation: Simulation, randomValue: number, newText?: string) {
   const { database, services } = simulation.app;
-  const utterances = listUtterances(database, pickMeeting(simulation, choice)?.id ?? '');
-  const utterance = pickItem(utterances, choice);
+  const utterances = listUtterances(database, pickMeeting(simulation, randomValue)?.id ?? '');
+  const utterance = pickItem(utterances, randomValue);
   if (
     utterance &&
     tryWrite(() =>
@@ -89,10 +110,10 @@ function changeUtterance(simulation: Simulation, choice: number, newText?: strin
   }
 }
 
-function pickTodo(simulation: Simulation, choice: number) {
+function pickTodo(simulation: Simulation, randomValue: number) {
   return pickItem(
-    listTodos(simulation.app.database, pickMeeting(simulation, choice)?.id ?? ''),
-    choice,
+    listTodos(simulation.app.database, pickMeeting(simulation, randomValue)?.id ?? ''),
+    randomValue,
   );
 }
 
@@ -111,16 +132,21 @@ async function killAndRelaunch(simulation: Simulation) {
 }
 
 /** Asynchronous taps are not awaited, so that the next action can interleave with them. */
-export const ACTIONS: Record<string, (simulation: Simulation, choice: number) => unknown> = {
+export const ACTIONS: Record<string, (simulation: Simulation, randomValue: number) => unknown> = {
   speakPartial,
   speakFinal,
+  resetPartial,
   killAndRelaunch,
-  advanceTime: ({ app }, choice) => app.clock.advanceTime(pickItem(WAIT_DURATIONS_MS, choice)),
-  exhaustRetries: ({ app }) =>
-    app.services.listening.getMeetingId() ?? app.clock.advanceTime(FORTY_MINUTES_MS),
-  endSession: ({ app }, choice) =>
+  advanceTime: ({ app }, randomValue) =>
+    app.clock.advanceTime(pickItem(WAIT_DURATIONS_MS, randomValue)),
+  exhaustRetries: ({ app }) => {
+    // The timer of a live meeting would make this slow.
+    const isListening = app.services.listening.getMeetingId() !== undefined;
+    return app.clock.advanceTime(isListening ? 0 : FORTY_MINUTES_MS);
+  },
+  endSession: ({ app }, randomValue) =>
     app.speechRecognizer.endSession(
-      pickItem([undefined, 'noSpeech', 'other', 'interrupted'], choice),
+      pickItem([undefined, 'noSpeech', 'other', 'interrupted'], randomValue),
     ),
   stallSession: ({ app }) => app.speechRecognizer.stallSession(),
   startMeeting: simulation => {
@@ -134,57 +160,61 @@ export const ACTIONS: Record<string, (simulation: Simulation, choice: number) =>
   pauseMeeting: ({ app }) => {
     app.services.listening.pauseListening();
   },
-  resumeMeeting: (simulation, choice) => {
-    const meeting = pickMeeting(simulation, choice);
+  resumeMeeting: (simulation, randomValue) => {
+    const meeting = pickMeeting(simulation, randomValue);
     if (meeting) {
       simulation.app.services.activator.resumeMeeting(meeting.id);
     }
   },
-  endMeeting: (simulation, choice) => {
-    endMeeting(simulation.app.services, pickMeeting(simulation, choice)?.id ?? '').catch(
+  endMeeting: (simulation, randomValue) => {
+    endMeeting(simulation.app.services, pickMeeting(simulation, randomValue)?.id ?? '').catch(
       ignoreWriteError,
     );
   },
-  analyzeNow: (simulation, choice) => {
-    const meeting = pickMeeting(simulation, choice);
+  analyzeNow: (simulation, randomValue) => {
+    const meeting = pickMeeting(simulation, randomValue);
     return meeting && simulation.app.services.listening.analyzeNow(meeting.id);
   },
-  regenerateWrapUp: (simulation, choice) => {
-    const meeting = pickMeeting(simulation, choice);
+  regenerateWrapUp: (simulation, randomValue) => {
+    const meeting = pickMeeting(simulation, randomValue);
     return (
       meeting?.status === 'wrapped' &&
       tryWrite(() => simulation.app.services.analysisQueue.enqueueWrapUp(meeting.id))
     );
   },
-  setVisibility: ({ app }, choice) =>
-    app.platform.setVisibility(pickItem(['background', 'inactive', 'active'], choice)),
-  setConnected: ({ app }, choice) => app.platform.setConnected(choice % 2 === 0),
-  setStorageFull: ({ app }, choice) => Object.assign(app.storage, { isFull: choice % 3 === 0 }),
-  setNetworkFault: ({ app }, choice) =>
+  setVisibility: ({ app }, randomValue) =>
+    app.platform.setVisibility(pickItem(['background', 'inactive', 'active'], randomValue)),
+  setConnected: ({ app }, randomValue) => app.platform.setConnected(randomValue % 2 === 0),
+  setStorageFull: ({ app }, randomValue) =>
+    Object.assign(app.storage, { isFull: randomValue % 3 === 0 }),
+  setNetworkFault: ({ app }, randomValue) =>
     Object.assign(app.analysisClient, {
-      fault: pickItem(FAULTS, choice),
-      latencyMs: pickItem([0, 700, 9000], choice),
-      maxRequestLength: pickItem([Infinity, 12_000], choice),
+      fault: pickItem(FAULTS, randomValue),
+      latencyMs: pickItem([0, 700, 9000], randomValue),
+      maxRequestLength: pickItem([Infinity, 12_000], randomValue),
     }),
-  correctUtterance: (simulation, choice) => changeUtterance(simulation, choice, 'Corrected.'),
+  correctUtterance: (simulation, randomValue) =>
+    changeUtterance(simulation, randomValue, 'Corrected.'),
   deleteUtterance: changeUtterance,
-  editTodo: (simulation, choice) => {
-    const todo = pickTodo(simulation, choice);
+  editTodo: (simulation, randomValue) => {
+    const todo = pickTodo(simulation, randomValue);
     return (
       todo &&
-      tryWrite(() => editTodo(simulation.app.services, todo, { ...todo, text: `Edited ${choice}` }))
+      tryWrite(() =>
+        editTodo(simulation.app.services, todo, { ...todo, text: `Edited ${randomValue}` }),
+      )
     );
   },
-  dismissTodo: (simulation, choice) => {
-    const todo = pickTodo(simulation, choice);
-    return (
-      todo &&
-      tryWrite(() => deleteTodo(simulation.app.services, todo)) &&
-      simulation.dismissedTodos.push(todo)
-    );
+  dismissTodo: (simulation, randomValue) => {
+    const todo = pickTodo(simulation, randomValue);
+    if (todo && tryWrite(() => deleteTodo(simulation.app.services, todo))) {
+      simulation.dismissedTodos.push(todo);
+    }
   },
-  deleteData: (simulation, choice) =>
-    choice % 4 === 0
-      ? deleteAllData(simulation.app.services)
-      : deleteMeeting(simulation.app.services, pickMeeting(simulation, choice)?.id ?? ''),
+  deleteData: (simulation, randomValue) =>
+    randomValue % 4 === 0
+      ? deleteAllData(simulation.app.services).catch(ignoreWriteError)
+      : tryWrite(() =>
+          deleteMeeting(simulation.app.services, pickMeeting(simulation, randomValue)?.id ?? ''),
+        ),
 };

@@ -16,7 +16,13 @@ const actionName = fc.oneof(
   { weight: 3, arbitrary: fc.constantFrom(...Object.keys(ACTIONS)) },
   {
     weight: 2,
-    arbitrary: fc.constantFrom('speakFinal', 'speakPartial', 'advanceTime', 'resumeMeeting'),
+    arbitrary: fc.constantFrom(
+      'speakFinal',
+      'speakPartial',
+      'resetPartial',
+      'advanceTime',
+      'resumeMeeting',
+    ),
   },
 );
 const sequence = fc.array(fc.tuple(actionName, fc.nat(839)), { maxLength: 60, size: 'max' });
@@ -102,8 +108,8 @@ test(
           startCount: 0,
           partial: null,
         };
-        for (const [name, choice] of actions) {
-          await ACTIONS[name](simulation, choice);
+        for (const [name, randomValue] of actions) {
+          await ACTIONS[name](simulation, randomValue);
           await simulation.app.clock.advanceTime(0);
           assertMicrophoneInvariants(simulation);
         }

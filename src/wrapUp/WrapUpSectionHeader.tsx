@@ -12,7 +12,7 @@ import { layoutStyles } from 'styles/layoutStyles';
 
 type Props = { section: WrapUpSection | 'todos'; itemCount: number; onAdd: () => void };
 
-export default function SectionHeader({ section, itemCount, onAdd }: Props): ReactElement {
+export default function WrapUpSectionHeader({ section, itemCount, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[layoutStyles.row, styles.header]}>
