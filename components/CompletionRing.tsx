@@ -9,7 +9,7 @@ import useTransitionValue from 'hooks/useTransitionValue';
 
 const RING = { cx: 50, cy: 50, r: 44, strokeWidth: 12, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const ProgressArc = Animated.createAnimatedComponent(Circle);
 
 type Props = { rate: number; size: number; children?: ReactNode };
 
@@ -25,7 +25,7 @@ export default function CompletionRing({ rate, size, children }: Props): ReactEl
       <View style={styles.startAtTop}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle {...RING} stroke={theme['border-basic-color']} />
-          <AnimatedCircle
+          <ProgressArc
             {...RING}
             stroke={theme[rate === 100 ? 'color-success-default' : 'color-primary-default']}
             strokeDasharray={CIRCUMFERENCE}

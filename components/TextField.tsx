@@ -6,6 +6,7 @@ import {
   type ReactNode,
   type Ref,
   useContext,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -17,7 +18,7 @@ import AppIcon from 'components/AppIcon';
 import ErrorMessage from 'components/ErrorMessage';
 import { FocusedFieldContext } from 'components/FormScrollView';
 import IconButton from 'components/IconButton';
-import { MIN_TOUCH_SIZE, RADIUS } from 'constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SHEET_TRANSITION_MS } from 'constants/layout';
 import { FONT_FAMILY } from 'constants/theme/themes';
 import useAppTheme from 'hooks/useAppTheme';
 
@@ -39,6 +40,7 @@ export default function TextField({
   variant = 'form',
   isClearable = variant === 'search',
   accessory,
+  autoFocus,
   ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -51,6 +53,15 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isSearch = variant === 'search';
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
+
+  // Android shows no keyboard for the native `autoFocus` in a sheet that is still opening, and iOS
+  // repeats it whenever the field is displayed again.
+  useEffect(() => {
+    if (autoFocus) {
+      const timeout = setTimeout(() => inputRef.current?.focus(), SHEET_TRANSITION_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [autoFocus]);
 
   function handleFocusChange(hasFocus: boolean): void {
     setIsFocused(hasFocus);

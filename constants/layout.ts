@@ -4,3 +4,4 @@ export const CARD_GAP = 10;
 export const MIN_TOUCH_SIZE = 44;
 export const RADIUS = { input: 14, card: 16, sheet: 24, pill: 999 };
 export const PROGRESS_ANIMATION_MS = 400;
+export const SHEET_TRANSITION_MS = 220;

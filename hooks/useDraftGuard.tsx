@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import DiscardQuestion from 'components/overlay/DiscardQuestion';
+import DiscardConfirmationSheet from 'components/overlay/DiscardConfirmationSheet';
 import useOverlay from 'hooks/useOverlay';
 
 /**
@@ -13,7 +13,7 @@ export default function useDraftGuard(hasDraft: boolean): (action: () => void) =
 
   function confirmDiscard(action: () => void): void {
     if (hasDraft) {
-      openSheet(<DiscardQuestion onDiscard={action} />);
+      openSheet(<DiscardConfirmationSheet onDiscard={action} />);
     } else {
       action();
     }

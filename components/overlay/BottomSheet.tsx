@@ -8,11 +8,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import DragHandle from 'components/DragHandle';
-import { MIN_TOUCH_SIZE, RADIUS } from 'constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SHEET_TRANSITION_MS } from 'constants/layout';
 import useTransitionValue from 'hooks/useTransitionValue';
 import { layoutStyles } from 'styles/layoutStyles';
-
-const TRANSITION_MS = 220;
 
 type Props = {
   isOpen: boolean;
@@ -32,7 +30,7 @@ export default function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyleSheet(styleSheet);
   const insets = useSafeAreaInsets();
-  const openFraction = useTransitionValue(isOpen ? 1 : 0, TRANSITION_MS);
+  const openFraction = useTransitionValue(isOpen ? 1 : 0, SHEET_TRANSITION_MS);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: `${(1 - openFraction.get()) * 100}%` }],
@@ -41,7 +39,7 @@ export default function BottomSheet({
 
   useEffect(() => {
     if (!isOpen) {
-      const timeout = setTimeout(() => handleClosed(), TRANSITION_MS);
+      const timeout = setTimeout(() => handleClosed(), SHEET_TRANSITION_MS);
       return () => clearTimeout(timeout);
     }
   }, [isOpen]);

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState
 import { Keyboard, View } from 'react-native';
 
 import BottomSheet from 'components/overlay/BottomSheet';
-import DiscardQuestion from 'components/overlay/DiscardQuestion';
+import DiscardConfirmationSheet from 'components/overlay/DiscardConfirmationSheet';
 import {
   OverlayContext,
   type OverlayControls,
@@ -74,7 +74,8 @@ export default function OverlayProvider({ children }: { children: ReactNode }): 
   return (
     <OverlayContext value={controls}>
       <SnackbarContext value={snackbar}>
-        <View aria-hidden={sheet?.isOpen} style={layoutStyles.fill}>
+        {/* If the view could be flattened, toggling aria-hidden would reparent the native stack. */}
+        <View collapsable={false} aria-hidden={sheet?.isOpen} style={layoutStyles.fill}>
           {children}
         </View>
       </SnackbarContext>
@@ -88,7 +89,7 @@ export default function OverlayProvider({ children }: { children: ReactNode }): 
             {sheet.content}
           </View>
           {sheet.onDiscard && (
-            <DiscardQuestion onDiscard={sheet.onDiscard} onKeepEditing={keepEditing} />
+            <DiscardConfirmationSheet onDiscard={sheet.onDiscard} onKeepEditing={keepEditing} />
           )}
         </BottomSheet>
       )}

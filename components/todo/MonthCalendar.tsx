@@ -11,12 +11,7 @@ import IconButton from 'components/IconButton';
 import LinkButton from 'components/LinkButton';
 import TouchTarget from 'components/TouchTarget';
 import { RADIUS } from 'constants/layout';
-import {
-  addDays,
-  CALENDAR_DATE_FORMAT,
-  type CalendarDate,
-  getIsoWeekday,
-} from 'domain/calendarDate';
+import { addDays, type CalendarDate, getIsoWeekday, getMonthStart } from 'domain/calendarDate';
 import { formatDate, formatDayWithYear } from 'i18n/format';
 import { layoutStyles } from 'styles/layoutStyles';
 
@@ -31,10 +26,6 @@ type Props = {
   /** Also called with the unchanged `value` when the user goes back. */
   onSelect: (date: CalendarDate | null) => void;
 };
-
-function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
-  return moment.utc(date).startOf('month').add(monthOffset, 'months').format(CALENDAR_DATE_FORMAT);
-}
 
 /** Weeks start on Sunday, as printed calendars in Japan and the US do. */
 function listGridDates(monthStart: CalendarDate): CalendarDate[] {

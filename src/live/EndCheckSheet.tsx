@@ -28,7 +28,7 @@ export default function EndCheckSheet({ meetingId, createEditModel, onEnd }: Pro
   const today = useToday();
   const { setSheetHasDraft } = useOverlay();
   const todos = useQuery(todosQuery, { meetingId });
-  const { isChecking } = useQuery(extractionStateQuery, { meetingId });
+  const { failure, isChecking } = useQuery(extractionStateQuery, { meetingId });
   const [editorModel, setEditorModel] = useState<TodoEditorModel | null>(null);
   const incompleteTodos = todos.filter(isMissingDetails);
 
@@ -42,7 +42,8 @@ export default function EndCheckSheet({ meetingId, createEditModel, onEnd }: Pro
     );
   }
 
-  const completeBody = t(todos.length > 0 ? 'live.endCheck.complete' : 'live.endCheck.noTodos');
+  const isComplete = todos.length > 0 && !isChecking && !failure;
+  const completeBody = t(isComplete ? 'live.endCheck.complete' : 'live.endCheck.noTodos');
   return (
     <ConfirmationSheet
       title={t('live.endCheck.title')}
@@ -61,6 +62,11 @@ export default function EndCheckSheet({ meetingId, createEditModel, onEnd }: Pro
             {t('live.endCheck.checking')}
           </AppText>
         </View>
+      )}
+      {failure && (
+        <AppText category="captionMedium" tone="warning">
+          {t('live.endCheck.unchecked')}
+        </AppText>
       )}
       <RowGroup>
         {incompleteTodos.map(todo => (

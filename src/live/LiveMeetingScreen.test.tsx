@@ -52,15 +52,56 @@ test('says that AI is not set up when there is no endpoint', async () => {
   expect(screen.getByText('AI is not set up')).toBeOnTheScreen();
 });
 
-test('announces a new TODO but not the speech before it', async () => {
+test('does not announce partial text', async () => {
   const app = await renderLiveMeeting();
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
 
   act(() => app.speechRecognizer.emitPartialResult('Sato will'));
+
+  expect(announce).not.toHaveBeenCalled();
+});
+
+test('Resume listens again after Pause', async () => {
+  await renderLiveMeeting();
+  await pressControl('Pause');
+
+  await pressControl('Resume');
+
+  expect(screen.getByText('Listening')).toBeOnTheScreen();
+});
+
+test('shows why the request that Pause sent was refused', async () => {
+  const app = await renderLiveMeeting();
+  app.analysisClient.fault = 'http400';
+  await app.speakTexts(QUOTE_SENTENCE);
+
+  await pressControl('Pause');
+
+  expect(screen.getByText('The AI service refused the request.')).toBeOnTheScreen();
+});
+
+test.each(['Back', 'Add TODO', 'End meeting'])(
+  '%s asks before discarding a half-typed TODO',
+  async controlName => {
+    await renderLiveMeeting();
+    await pressControl('Add TODO');
+    await fillField('TODO', 'Order lu');
+
+    await pressControl(controlName);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  },
+);
+
+test('announces a new TODO', async () => {
+  const app = await renderLiveMeeting();
   await app.speakTexts(QUOTE_SENTENCE);
   await pressControl('Check now');
 
-  expect(announce.mock.calls).toEqual([['New TODO: Send the quote']]);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'New TODO: Send the quote',
+    { queue: true },
+  );
 });
 
 test('adds a TODO by hand', async () => {
@@ -126,6 +167,16 @@ describe('the End check', () => {
     expect(screen.getByRole('button', { name: /^Edit: / })).toHaveAccessibleName(
       'Edit: Book the room, Emma, No date',
     );
+  });
+
+  test('says when the latest speech could not be checked', async () => {
+    const app = await renderLiveMeeting();
+    app.analysisClient.fault = 'http500';
+    await app.speakTexts(QUOTE_SENTENCE);
+
+    await pressControl('End meeting');
+
+    expect(screen.getByText(/^The AI could not check the latest speech/)).toBeOnTheScreen();
   });
 
   test('keeps listening', async () => {

@@ -83,6 +83,10 @@ export default function LiveStatus({ meeting, hasNotice }: Props): ReactElement 
         body: t('live.notice.notConfiguredBody'),
       };
     }
+    return null;
+  }
+
+  function getFailureNotice(): NoticeBannerProps | null {
     return (
       failure && {
         tone: 'warning',
@@ -93,7 +97,7 @@ export default function LiveStatus({ meeting, hasNotice }: Props): ReactElement 
     );
   }
 
-  const notice = isListening ? getListeningNotice() : getPauseNotice();
+  const notice = (isListening ? getListeningNotice() : getPauseNotice()) ?? getFailureNotice();
   const tone = STATUS_TONES[status];
   return (
     <View style={styles.status}>

@@ -1,29 +1,27 @@
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { Todo } from 'domain/todo';
+import useAnnouncement from 'hooks/useAnnouncement';
 import { useServices } from 'hooks/useRuntime';
 
-/** Returns the ids of the AI TODOs that arrived last, and signals each arrival to the user. */
+/** Returns the ids of the AI TODOs that were added last, and signals them to the user. */
 export default function useNewTodos(todos: Todo[]): string[] {
   const { t } = useTranslation();
   const { platform } = useServices();
   const [knownIds] = useState(() => new Set(todos.map(todo => todo.id)));
-  const [newIds, setNewIds] = useState<string[]>([]);
+  const [newTodos, setNewTodos] = useState<Todo[]>([]);
+  useAnnouncement(newTodos.map(({ text }) => t('live.pane.newTodo', { text })).join('\n'));
 
   // A layout effect, so that a new row is marked before its first frame and can slide in.
   useLayoutEffect(() => {
-    const arrivals = todos.filter(todo => todo.source === 'ai' && !knownIds.has(todo.id));
-    if (arrivals.length > 0) {
-      arrivals.forEach(todo => knownIds.add(todo.id));
-      setNewIds(arrivals.map(todo => todo.id));
+    const addedTodos = todos.filter(todo => todo.source === 'ai' && !knownIds.has(todo.id));
+    if (addedTodos.length > 0) {
+      addedTodos.forEach(todo => knownIds.add(todo.id));
+      setNewTodos(addedTodos);
       platform.triggerHaptic('light');
-      AccessibilityInfo.announceForAccessibility(
-        arrivals.map(({ text }) => t('live.pane.newTodo', { text })).join('\n'),
-      );
     }
-  }, [knownIds, platform, t, todos]);
+  }, [knownIds, platform, todos]);
 
-  return newIds;
+  return newTodos.map(todo => todo.id);
 }

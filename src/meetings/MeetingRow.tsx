@@ -74,10 +74,15 @@ function MeetingRow({ meeting, progress, onOpen, onDelete }: Props): ReactElemen
         accessibilityLabel={[meeting.title, details, statusText, formatProgress(progress)].join(
           ', ',
         )}
-        accessibilityActions={[{ name: 'delete', label: t('meetings.delete.action') }]}
+        accessibilityActions={[
+          { name: 'activate', label: t('meetings.open') },
+          { name: 'delete', label: t('meetings.delete.action') },
+        ]}
+        // Android reports a keyboard press at (0, 0), which is outside the bounds without a hit slop.
+        hitSlop={1}
         style={({ pressed }) => pressed && styles.pressed}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete(meeting)
+          nativeEvent.actionName === 'delete' ? onDelete(meeting) : onOpen(meeting)
         }
         onLongPress={() => onDelete(meeting)}
         onPress={() => onOpen(meeting)}

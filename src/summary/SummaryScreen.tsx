@@ -37,7 +37,7 @@ export default function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactE
         key={todo.id}
         todo={todo}
         today={today}
-        hasAssigneeTag={false}
+        hasAssigneeTag={todo.assignee !== group.assignee}
         onEdit={openEditSheet}
         onToggle={toggleTodo}
       />

@@ -5,7 +5,10 @@ import ConfirmationSheet from 'components/overlay/ConfirmationSheet';
 
 type Props = { onDiscard: () => void; onKeepEditing?: () => void };
 
-export default function DiscardQuestion({ onDiscard, onKeepEditing }: Props): ReactElement {
+export default function DiscardConfirmationSheet({
+  onDiscard,
+  onKeepEditing,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmationSheet
