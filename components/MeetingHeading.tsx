@@ -28,6 +28,11 @@ export default function MeetingHeading({
       <AppText category="caption" tone="hint">
         {formatMeetingDetails(t, meeting, 'weekdayDayTime', today)}
       </AppText>
+      {meeting.participants.length > 0 && (
+        <AppText category="caption" tone="hint" numberOfLines={2}>
+          {t('share.participants', { names: meeting.participants.join(t('format.listSeparator')) })}
+        </AppText>
+      )}
     </View>
   );
 }

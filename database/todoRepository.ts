@@ -5,6 +5,7 @@ import type { CalendarDate } from 'domain/calendarDate';
 import type { Meeting } from 'domain/meeting';
 import type { Progress } from 'domain/progress';
 import type { Todo } from 'domain/todo';
+import type { Utterance } from 'domain/utterance';
 
 const TODO_COLUMNS = `id, meetingId, position, text, originalKey, assignee, dueDate, dueText, source,
   done, doneAt, sourceUtteranceSeq, dismissed, dismissedAt, edited`;
@@ -28,6 +29,13 @@ function selectTodos(database: Database, clauses: string, parameters: SqlValue[]
 
 export function findTodo(database: Database, todoId: string): Todo | undefined {
   return selectTodos(database, 'WHERE id = ?', [todoId])[0];
+}
+
+export function findTodoBySource(
+  database: Database,
+  { meetingId, seq }: Utterance,
+): Todo | undefined {
+  return listTodos(database, meetingId).find(todo => todo.sourceUtteranceSeq === seq);
 }
 
 export function listTodos(database: Database, meetingId: string): Todo[] {

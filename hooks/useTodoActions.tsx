@@ -14,6 +14,7 @@ import type { Utterance } from 'domain/utterance';
 import useActionRunner from 'hooks/useActionRunner';
 import useMeetingNavigation from 'hooks/useMeetingNavigation';
 import useOverlay from 'hooks/useOverlay';
+import useRowRemoval from 'hooks/useRowRemoval';
 import { useServices, useToday } from 'hooks/useRuntime';
 import {
   addManualTodo,
@@ -41,18 +42,17 @@ export default function useTodoActions(): TodoActions {
   const today = useToday();
   const runAction = useActionRunner();
   const { openMeeting } = useMeetingNavigation();
+  const removeRow = useRowRemoval();
   const overlay = useOverlay();
 
   return useMemo(() => {
     const { database, platform } = services;
 
     function deleteWithUndo(todo: Todo): void {
-      void runAction(() => {
-        deleteTodo(services, todo);
-        overlay.showSnackbar({
-          text: t('todos.deleted'),
-          onUndo: () => runAction(() => restoreTodo(services, todo)),
-        });
+      removeRow({
+        message: t('todos.deleted'),
+        apply: () => deleteTodo(services, todo),
+        undo: () => restoreTodo(services, todo),
       });
     }
 
@@ -109,5 +109,5 @@ export default function useTodoActions(): TodoActions {
           />,
         ),
     };
-  }, [navigation, openMeeting, overlay, runAction, services, t, today]);
+  }, [navigation, openMeeting, overlay, removeRow, runAction, services, t, today]);
 }

@@ -9,6 +9,7 @@ import MenuSheet, { type MenuItem } from 'components/overlay/MenuSheet';
 import TextEditorSheet from 'components/overlay/TextEditorSheet';
 import QuoteBlock from 'components/QuoteBlock';
 import { tryWrite } from 'database/database';
+import { findTodoBySource } from 'database/todoRepository';
 import { utteranceTextSchema } from 'domain/forms';
 import type { Utterance } from 'domain/utterance';
 import useActionRunner from 'hooks/useActionRunner';
@@ -24,16 +25,24 @@ export default function useUtteranceMenu(): (utterance: Utterance) => void {
   const services = useServices();
   const runAction = useActionRunner();
   const { openSheet } = useOverlay();
-  const { openAddSheet } = useTodoActions();
+  const { openAddSheet, openEditSheet } = useTodoActions();
 
   return useCallback(
     utterance => {
+      // A TODO repeats the mistakes of its source, so it is offered for correction next.
+      const openDerivedTodo = (): void => {
+        const todo = findTodoBySource(services.database, utterance);
+        if (todo) {
+          openEditSheet(todo);
+        }
+      };
       const editorSheet = (
         <TextEditorSheet
           title={t('transcript.correct')}
           fieldLabel={t('transcript.text')}
           initialText={utterance.text}
           schema={utteranceTextSchema}
+          onSaved={openDerivedTodo}
           onSave={text => tryWrite(() => correctUtterance(services, utterance, text))}
         />
       );
@@ -73,6 +82,6 @@ export default function useUtteranceMenu(): (utterance: Utterance) => void {
         </MenuSheet>,
       );
     },
-    [openAddSheet, openSheet, runAction, services, t],
+    [openAddSheet, openEditSheet, openSheet, runAction, services, t],
   );
 }

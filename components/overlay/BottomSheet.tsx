@@ -8,12 +8,15 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import DragHandle from 'components/DragHandle';
+import DoubleTapGuard from 'components/overlay/DoubleTapGuard';
 import { MIN_TOUCH_SIZE, RADIUS, SHEET_TRANSITION_MS } from 'constants/layout';
 import useTransitionValue from 'hooks/useTransitionValue';
 import { layoutStyles } from 'styles/layoutStyles';
 
 type Props = {
   isOpen: boolean;
+  /** Changes whenever other controls replace the ones on screen. */
+  contentKey: string;
   children: ReactNode;
   /** The user asks to close: by backdrop, handle, Android's back button or the escape gesture. */
   onDismiss: () => void;
@@ -23,6 +26,7 @@ type Props = {
 
 export default function BottomSheet({
   isOpen,
+  contentKey,
   children,
   onDismiss,
   onClosed,
@@ -73,6 +77,7 @@ export default function BottomSheet({
             onPress={onDismiss}
           />
         </KeyboardAvoidingView>
+        <DoubleTapGuard key={contentKey} />
       </GestureHandlerRootView>
     </Modal>
   );

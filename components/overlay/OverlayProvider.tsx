@@ -24,7 +24,8 @@ type Sheet = {
 /** Owns the app's one sheet and one snackbar. iOS cannot present a modal while another closes. */
 export default function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [sheet, setSheet] = useState<Sheet | null>(null);
-  const [snackbar, setSnackbar] = useState<SnackbarMessage | null>(null);
+  const [messages, setMessages] = useState<SnackbarMessage[]>([]);
+  const snackbar = messages.at(-1) ?? null;
   const hasDraftRef = useRef(false);
 
   const controls = useMemo((): OverlayControls => {
@@ -37,7 +38,7 @@ export default function OverlayProvider({ children }: { children: ReactNode }): 
         Keyboard.dismiss();
         hasDraftRef.current = false;
         // The sheet's action could invalidate the snackbar's Undo.
-        setSnackbar(null);
+        setMessages([]);
         setSheet(current => ({ key: (current?.key ?? 0) + 1, content, isOpen: true }));
       },
       closeSheet,
@@ -56,13 +57,15 @@ export default function OverlayProvider({ children }: { children: ReactNode }): 
       setSheetHasDraft: hasDraft => {
         hasDraftRef.current = hasDraft;
       },
-      showSnackbar: setSnackbar,
+      showSnackbar: message =>
+        setMessages(current => [...current.filter(({ onUndo }) => onUndo), message]),
+      popSnackbar: () => setMessages(current => current.slice(0, -1)),
     };
   }, []);
 
   useEffect(() => {
     if (snackbar) {
-      const timeout = setTimeout(() => setSnackbar(null), SNACKBAR_DURATION_MS);
+      const timeout = setTimeout(() => setMessages([]), SNACKBAR_DURATION_MS);
       return () => clearTimeout(timeout);
     }
   }, [snackbar]);
@@ -82,6 +85,7 @@ export default function OverlayProvider({ children }: { children: ReactNode }): 
       {sheet && (
         <BottomSheet
           isOpen={sheet.isOpen}
+          contentKey={sheet.onDiscard ? 'discard' : String(sheet.key)}
           onDismiss={sheet.onDiscard ? keepEditing : () => controls.dismissSheet()}
           onClosed={() => setSheet(null)}
         >

@@ -15,13 +15,13 @@ import useOverlay from 'hooks/useOverlay';
 export default function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyleSheet(styleSheet);
-  const { showSnackbar } = useOverlay();
+  const { popSnackbar } = useOverlay();
   const currentMessage = useContext(SnackbarContext);
   const message = useIsFocused() ? currentMessage : null;
   useAnnouncement(message?.text);
 
   function handleUndo(): void {
-    showSnackbar(null);
+    popSnackbar();
     message?.onUndo?.();
   }
 

@@ -14,6 +14,8 @@ type Props = {
   schema: z.ZodString;
   /** Returns false if the text could not be stored. */
   onSave: (text: string) => boolean;
+  /** Runs after a save has closed the sheet. */
+  onSaved?: () => void;
   onDelete?: () => void;
 };
 
@@ -23,6 +25,7 @@ export default function TextEditorSheet({
   initialText,
   schema,
   onSave,
+  onSaved,
   onDelete,
 }: Props): ReactElement {
   const { closeSheet, setSheetHasDraft } = useOverlay();
@@ -30,7 +33,10 @@ export default function TextEditorSheet({
     schema: z.object({ text: schema }),
     defaultValues: { text: initialText },
     onSave: ({ text }) => text === initialText || onSave(text),
-    onClose: closeSheet,
+    onClose: () => {
+      closeSheet();
+      onSaved?.();
+    },
     onDraftChange: setSheetHasDraft,
   });
   return (

@@ -9,8 +9,9 @@ export type OverlayControls = {
   /** Closes the sheet and calls `onClosed`, after a question if the sheet has a draft. */
   dismissSheet: (onClosed?: () => void) => void;
   setSheetHasDraft: (hasDraft: boolean) => void;
-  /** Null hides the snackbar. */
-  showSnackbar: (message: SnackbarMessage | null) => void;
+  showSnackbar: (message: SnackbarMessage) => void;
+  /** Removes the current message. The Undo of the action before it becomes available again. */
+  popSnackbar: () => void;
 };
 
 export const OverlayContext = createContext<OverlayControls | null>(null);

@@ -13,8 +13,8 @@ import TodoRow from 'components/todo/TodoRow';
 import { getDueGroup } from 'domain/grouping';
 import type { Todo } from 'domain/todo';
 import useActionRunner from 'hooks/useActionRunner';
-import useOverlay from 'hooks/useOverlay';
 import useQuery from 'hooks/useQuery';
+import useRowRemoval from 'hooks/useRowRemoval';
 import { useServices, useToday } from 'hooks/useRuntime';
 import useTodoActions from 'hooks/useTodoActions';
 import { formatOpenTodosText } from 'i18n/shareText';
@@ -30,7 +30,7 @@ export default function OpenTodosScreen(): ReactElement {
   const services = useServices();
   const today = useToday();
   const runAction = useActionRunner();
-  const { showSnackbar } = useOverlay();
+  const removeRow = useRowRemoval();
   const { openEditSheetWithMeetingLink } = useTodoActions();
   const [selectedKey, setSelectedKey] = useState<string>();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -41,15 +41,15 @@ export default function OpenTodosScreen(): ReactElement {
 
   const completeTodo = useCallback(
     ({ id }: Todo) =>
-      runAction(() => {
-        setTodoDone(services, id, true);
-        services.platform.triggerHaptic('success');
-        showSnackbar({
-          text: t('todos.markedDone'),
-          onUndo: () => runAction(() => setTodoDone(services, id, false)),
-        });
+      removeRow({
+        message: t('todos.markedDone'),
+        apply: () => {
+          setTodoDone(services, id, true);
+          services.platform.triggerHaptic('success');
+        },
+        undo: () => setTodoDone(services, id, false),
       }),
-    [runAction, services, showSnackbar, t],
+    [removeRow, services, t],
   );
 
   function shareList(): Promise<void> {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import TextEditorSheet from 'components/overlay/TextEditorSheet';
 import { tryWrite } from 'database/database';
 import { wrapUpItemSchema } from 'domain/forms';
-import useActionRunner from 'hooks/useActionRunner';
 import useOverlay from 'hooks/useOverlay';
+import useRowRemoval from 'hooks/useRowRemoval';
 import { useServices } from 'hooks/useRuntime';
 import {
   deleteWrapUpItem,
@@ -21,16 +21,16 @@ type ItemEditor = {
 export default function useItemEditor(): ItemEditor {
   const { t } = useTranslation();
   const services = useServices();
-  const runAction = useActionRunner();
-  const { closeSheet, openSheet, showSnackbar } = useOverlay();
+  const removeRow = useRowRemoval();
+  const { closeSheet, openSheet } = useOverlay();
   const fieldProps = { fieldLabel: t('wrapUp.itemText'), schema: wrapUpItemSchema };
 
   function deleteWithUndo(item: WrapUpItem): void {
     closeSheet();
-    deleteWrapUpItem(services, item);
-    showSnackbar({
-      text: t('wrapUp.itemDeleted'),
-      onUndo: () => runAction(() => insertWrapUpItem(services, item)),
+    removeRow({
+      message: t('wrapUp.itemDeleted'),
+      apply: () => deleteWrapUpItem(services, item),
+      undo: () => insertWrapUpItem(services, item),
     });
   }
 
@@ -51,7 +51,7 @@ export default function useItemEditor(): ItemEditor {
           title={t(`wrapUp.edit.${item.section}`)}
           initialText={item.text}
           onSave={text => tryWrite(() => replaceWrapUpItem(services, item, text))}
-          onDelete={() => runAction(() => deleteWithUndo(item))}
+          onDelete={() => deleteWithUndo(item)}
         />,
       ),
   };
