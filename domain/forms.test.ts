@@ -6,6 +6,7 @@ test.each([
   ['佐藤、田中，Emma ,, 佐藤', ['佐藤', '田中', 'Emma']],
   ['Sato; Emma\r\nLeo', ['Sato', 'Emma', 'Leo']],
   ['Ken Sato, エマ・クラーク', ['Ken Sato', 'エマ・クラーク']],
+  ['佐藤さん、佐藤', ['佐藤さん']],
   ['Emma, ｅｍｍａ', ['Emma']],
   ['佐藤部長、佐藤さん', ['佐藤部長', '佐藤さん']],
 ])('parses the participants %j', (text, expected) => {
@@ -13,7 +14,7 @@ test.each([
 });
 
 test('removes the markers of a pasted agenda', () => {
-  expect(agenda.parse('1. Budget\n\n- Hiring\r\n・日程\n2.5 release')).toEqual([
+  expect(agenda.parse('1. Budget\n\n②Hiring\r\n・日程\n2.5 release')).toEqual([
     'Budget',
     'Hiring',
     '日程',

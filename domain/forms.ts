@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { GRANULARITIES, LANGUAGES, MAX_PARTICIPANT_COUNT, MEETING_TYPES } from './meeting';
-import { countCharacters, removeDuplicateTexts, toSingleLine } from './text';
+import { countCharacters, getDuplicateKey, removeDuplicateTexts, toSingleLine } from './text';
 import { MAX_TODO_LENGTH } from './todo';
 import { MAX_UTTERANCE_LENGTH } from './utterance';
 
@@ -29,10 +29,14 @@ export type FormErrorCode =
   | 'utteranceTooLong';
 
 const PARTICIPANT_SEPARATOR = /[,，、､;；\r\n]/;
-const LIST_MARKER = /^\s*(?:[-*]\s|[•・●]|[0-9０-９]{1,2}[.．)）](?![0-9０-９]))/;
+// Job titles stay: 佐藤部長 and 佐藤さん are two people.
+const POLITE_SUFFIX = /(?:さん|様|-san)$/i;
+const LIST_MARKER =
+  /^\s*(?:[-*]\s|[•・●○■◆①-⑳]|[(（][0-9０-９]{1,2}[)）]|[0-9０-９]{1,2}[.．)）](?![0-9０-９]))/;
 
 export function parseParticipants(text: string): string[] {
-  return removeDuplicateTexts(text.split(PARTICIPANT_SEPARATOR).map(toSingleLine).filter(Boolean));
+  const names = text.split(PARTICIPANT_SEPARATOR).map(toSingleLine).filter(Boolean);
+  return removeDuplicateTexts(names, name => getDuplicateKey(name.replace(POLITE_SUFFIX, '')));
 }
 
 /** One item per line. Bullets and numbers of a pasted list are removed. */

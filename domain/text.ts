@@ -24,10 +24,10 @@ export function getDuplicateKey(text: string): string {
 }
 
 /** Keeps the first text of each duplicate key, in order. */
-export function removeDuplicateTexts(texts: string[]): string[] {
+export function removeDuplicateTexts(texts: string[], getKey = getDuplicateKey): string[] {
   const textsByKey = new Map<string, string>();
   for (const text of texts) {
-    const key = getDuplicateKey(text);
+    const key = getKey(text);
     textsByKey.set(key, textsByKey.get(key) ?? text);
   }
   return [...textsByKey.values()];

@@ -42,7 +42,7 @@ function formatTodoLine(t: TFunction, todo: Todo, extraDetails: string[] = []): 
 
 function formatSectionLines(
   t: TFunction,
-  section: WrapUpSection | 'todos',
+  section: WrapUpSection | 'todos' | 'carriedOver',
   lines: string[],
 ): string[] {
   const heading = t('share.heading', { title: t(`wrapUp.section.${section}`) });
@@ -50,7 +50,12 @@ function formatSectionLines(
 }
 
 /** Uses the meeting's language. Without a generated wrap-up it lists only the TODOs. */
-export function formatWrapUpText(meeting: Meeting, wrapUp: WrapUp, todos: Todo[]): string {
+export function formatWrapUpText(
+  meeting: Meeting,
+  wrapUp: WrapUp,
+  todos: Todo[],
+  carriedOverTodos: Todo[] = [],
+): string {
   const t = getTranslator(meeting.language);
   const formatItemLines = (section: WrapUpSection): string[] =>
     formatSectionLines(
@@ -71,6 +76,10 @@ export function formatWrapUpText(meeting: Meeting, wrapUp: WrapUp, todos: Todo[]
         formatItemLines('nextAgenda'),
       ]
     : [todoLines];
+  if (carriedOverTodos.length > 0) {
+    const lines = carriedOverTodos.map(todo => formatTodoLine(t, todo));
+    sections.push(formatSectionLines(t, 'carriedOver', lines));
+  }
   return joinParagraphs([formatMeetingLines(t, meeting), ...sections]);
 }
 

@@ -49,7 +49,9 @@ const textSchema = z
   .overwrite(toSingleLine)
   .refine(text => getDuplicateKey(text) !== '');
 const nullableTextSchema = textSchema.nullable().catch(null);
-const textListSchema = createFilteredListSchema(textSchema).transform(removeDuplicateTexts);
+const textListSchema = createFilteredListSchema(textSchema).transform(texts =>
+  removeDuplicateTexts(texts),
+);
 
 const todoSchema = z.object({
   text: textSchema,

@@ -29,7 +29,7 @@ function searchMeeting(database: Database, meeting: Meeting, terms: string[]): M
     { kind: 'title', text: meeting.title },
     ...listTodos(database, meeting.id).map((todo): SearchMatch => ({
       kind: 'todo',
-      text: todo.text,
+      text: todo.assignee ? `${todo.text} · ${todo.assignee}` : todo.text,
       todo,
     })),
     ...WRAP_UP_SECTIONS.flatMap(kind => wrapUp[kind].map(text => ({ kind, text }))),

@@ -9,8 +9,8 @@ export type TransientState = {
   /** The microphone's input level, from 0 to 1. */
   level: number;
   elapsedSec: number;
-  /** True when nothing has been recognized for a while. */
-  isSilent: boolean;
+  /** Why no text is arriving although the meeting is live. */
+  recognitionWarning: 'silent' | 'recognizerFailing' | null;
   /** Recognized text that SQLite refused to store. */
   unsavedTranscript: { meetingId: string; texts: string[] } | null;
   /** True while the analysis queue cannot store its results. */

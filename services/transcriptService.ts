@@ -1,7 +1,7 @@
 import { eraseText } from 'database/compaction';
 import { deleteUtteranceRow, hasUtterances, saveUtterance } from 'database/utteranceRepository';
 import type { Utterance } from 'domain/utterance';
-import { invalidateUtterance } from 'services/analysis/jobPlanner';
+import { invalidateUtterance, planReanalysis } from 'services/analysis/jobPlanner';
 import type { AppServices } from 'services/appServices';
 import { cancelRegeneration } from 'services/wrapUpService';
 
@@ -22,9 +22,10 @@ function changeUtterance(
 }
 
 export function correctUtterance(services: AppServices, utterance: Utterance, text: string): void {
-  changeUtterance(services, utterance, () =>
-    saveUtterance(services.database, { ...utterance, text }),
-  );
+  changeUtterance(services, utterance, () => {
+    saveUtterance(services.database, { ...utterance, text });
+    planReanalysis(services, utterance);
+  });
 }
 
 export function deleteUtterance(services: AppServices, utterance: Utterance): void {

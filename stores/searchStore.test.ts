@@ -57,6 +57,14 @@ test.each([
   expect(listMatchTexts(getState())).toEqual([expected]);
 });
 
+test('finds a TODO by its assignee', async () => {
+  const { getState } = await createSearch([{ todos: [{ text: 'Call legal', assignee: 'Sato' }] }]);
+
+  getState().startSearch('sato');
+
+  expect(listMatchTexts(getState())).toEqual(['Call legal · Sato']);
+});
+
 test('does not find a dismissed TODO', async () => {
   const { getState } = await createSearch([{ todos: [{ text: 'quote', dismissed: true }] }]);
 

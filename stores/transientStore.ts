@@ -8,7 +8,7 @@ export function createTransientStore(): StoreApi<TransientState> {
     partialText: '',
     level: 0,
     elapsedSec: 0,
-    isSilent: false,
+    recognitionWarning: null,
     unsavedTranscript: null,
     isAnalysisBlockedByStorage: false,
     isConnected: true,

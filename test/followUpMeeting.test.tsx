@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listMeetings } from 'database/meetingRepository';
 import { getWrapUp } from 'database/wrapUpRepository';
-import { endMeeting, pressControl, renderStoredMeeting } from 'test/renderApp';
+import { endMeeting, pressControl, renderApp, renderStoredMeeting } from 'test/renderApp';
 
 const SETUP = {
   title: 'Acme renewal',
@@ -48,6 +48,24 @@ test('ticks an earlier TODO in the meeting that it belongs to', async () => {
 
   expect(screen.getByLabelText(/Wrapped, 1\/1 · 100%$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/Live, —$/)).toBeOnTheScreen();
+});
+
+test('shares the earlier TODOs in a section of their own', async () => {
+  const app = await startFollowUp();
+  await endMeeting();
+
+  await pressControl('Share');
+
+  expect(app.platform.sharedTexts[0]).toContain('【前回までのTODO】\n[ ] Send the quote');
+});
+
+test("replaces a default title's date with today's", async () => {
+  await renderApp({ meetings: [{ title: 'Meeting Jan 12, 2027' }] });
+  await pressControl(/^Meeting Jan 12/);
+
+  await pressControl('Start follow-up meeting');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Meeting Jan 13, 2027');
 });
 
 test('stays whole when the earlier meeting is deleted', async () => {

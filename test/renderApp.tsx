@@ -11,8 +11,8 @@ import type { AppDependencies } from 'services/dependencies';
 
 import App from '../App';
 
-/** Longer than a sheet's transition and the recognizer's answer to stop(). */
-const INTERACTION_DURATION_MS = 250;
+/** Covers a sheet's transition, the recognizer's answer to stop() and the double tap interval. */
+const INTERACTION_DURATION_MS = 500;
 
 type Options = {
   /** Local time. The default is a Wednesday. */

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Language } from 'domain/meeting';
@@ -8,6 +8,7 @@ import { getTranslator } from 'i18n/config';
 const START_TIME = new Date('2027-01-13T10:00:00+09:00');
 
 const LONGEST_ANIMATION_MS = 600;
+const MICROPHONE_TIMEOUT_MS = 15_000;
 
 /** Operates the preview as a user does: the app by role and label, and the fakes by the panel. */
 export class PreviewDriver {
@@ -84,7 +85,11 @@ export class PreviewDriver {
     await this.operatePanel(async panel => {
       for (const text of texts) {
         await panel.getByLabel('Utterance').fill(text);
-        await panel.getByLabel('Utterance').press('Enter');
+        // The field keeps its text while the recognizer is between two sessions.
+        await expect(async () => {
+          await panel.getByLabel('Utterance').press('Enter');
+          expect(await panel.getByLabel('Utterance').inputValue()).toBe('');
+        }).toPass({ timeout: MICROPHONE_TIMEOUT_MS });
       }
     });
   }

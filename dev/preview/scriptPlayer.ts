@@ -31,7 +31,9 @@ export function startScriptPlayer(
     }
     const language = player.scriptName === 'auto' ? meeting.language : player.scriptName;
     const key = `${meeting.id}/${language}`;
-    const index = nextIndexByMeetingScript.get(key) ?? 0;
+    // The default script continues after the lines that the meeting already has.
+    const firstIndex = player.scriptName === 'auto' ? meeting.lastUtteranceSeq : 0;
+    const index = nextIndexByMeetingScript.get(key) ?? firstIndex;
     const text = SAMPLE_MEETINGS[language].utterances[index]?.text;
     if (text) {
       nextIndexByMeetingScript.set(key, index + 1);

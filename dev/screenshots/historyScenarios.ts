@@ -39,6 +39,11 @@ const visitFollowUpStates: Scenario = async (driver, captureState) => {
   await page.mouse.up();
   await driver.getText(t('meetings.delete.title')).waitFor();
   await captureState('delete-question');
+  await driver.pressControl(t('common.cancel'));
+  await driver.pressText(t('meetings.status.live'));
+  await driver.endMeeting();
+  await driver.getText(t('wrapUp.section.carriedOver')).scrollIntoViewIfNeeded();
+  await captureState('wrap-up');
 };
 
 const visitSettingsStates: Scenario = async (driver, captureState) => {

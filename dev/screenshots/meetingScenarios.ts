@@ -50,7 +50,10 @@ const visitLiveStates: Scenario = async (driver, captureState) => {
   const texts = utterances.map(utterance => utterance.text);
   const undatedTodoText = String(utterances.find(({ todo }) => todo?.dueText === null)?.todo?.text);
   await driver.startFirstMeeting(title, participants);
-  await driver.speakTexts(texts.slice(0, 12));
+  await driver.page.clock.fastForward('22:10');
+  await driver.speakTexts(texts.slice(0, 10));
+  await driver.page.clock.fastForward('02:05');
+  await driver.speakTexts(texts.slice(10, 12));
   await driver.pressControl(t('live.pane.checkNow'));
   await driver.selectOption('Script', 'auto');
   await captureState('listening');
@@ -92,9 +95,11 @@ const visitInterruptionStates: Scenario = async (driver, captureState) => {
   await driver.setSwitch('HTTP 400', true);
   await driver.speakTexts(texts.slice(0, 8));
   await captureState('request-refused');
-  for (const label of ['Phone call', 'Recognizer errors', 'Storage full']) {
+  await driver.setSwitch('Recognizer errors', true);
+  await driver.page.clock.runFor(6000);
+  await captureState('recognizer-failing');
+  for (const label of ['Recognizer errors', 'Phone call', 'Storage full']) {
     await driver.setSwitch(label, true);
-    await driver.speakTexts(texts.slice(8, 9));
     await driver.page.clock.runFor(20_000);
     await captureState(label.toLowerCase().replace(' ', '-'));
     await driver.setSwitch(label, false);

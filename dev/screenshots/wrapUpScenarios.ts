@@ -17,6 +17,8 @@ const visitWrapUpStates: Scenario = async (driver, captureState) => {
   await driver.pressControl(t('live.resume'));
   await driver.speakTexts(utterances.slice(6).map(utterance => utterance.text));
   await driver.pressControl(t('live.pane.checkNow'));
+  await driver.getControl(t('live.pane.checkNow')).waitFor();
+  await driver.page.clock.fastForward('42:00');
   await driver.setSwitch('Timeout', true);
   await driver.endMeeting();
   await captureState('in-progress');
@@ -66,7 +68,7 @@ const visitEmptyMeetingStates: Scenario = async (driver, captureState) => {
   await driver.startFirstMeeting(SAMPLE_MEETINGS[driver.language].title, []);
   await driver.endMeeting();
   await captureState('nothing-transcribed');
-  await driver.pressText(t('wrapUp.todosCompleted'));
+  await driver.pressText(t('wrapUp.noTodos'));
   await captureState('summary');
   await driver.pressControl(t('common.back'));
   await driver.pressControl(t('wrapUp.viewTranscript'));

@@ -107,6 +107,16 @@ test('deleting an utterance discards the response in flight that has it', async 
   expect(app.getWrapUp()).toMatchObject({ decisions: [], generatedAt: expect.any(String) });
 });
 
+test('a corrected utterance is analyzed again', async () => {
+  const app = await startTestMeeting();
+  await app.speakAndAnalyze('Sat oh Wilson the coat');
+
+  correctUtterance(app.services, app.getUtterances()[0], 'Sato will send the quote');
+  await app.clock.advanceTime(0);
+
+  expect(app.getTodos()).toMatchObject([{ assignee: 'Sato' }]);
+});
+
 test('the seq of a deleted utterance is not reused', async () => {
   const app = await startTestMeeting();
   await app.speakTexts('First');

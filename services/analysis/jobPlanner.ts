@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import { deleteOverlappingSummaries, listSummaryRanges } from 'database/chunkSummaryRepository';
 import { deleteJob, listJobs, saveJob } from 'database/jobRepository';
 import { getMeeting } from 'database/meetingRepository';
+import { findTodoBySource } from 'database/todoRepository';
 import { getTranscriptLength, listUtterances } from 'database/utteranceRepository';
 import {
   findUncoveredRanges,
@@ -19,6 +20,7 @@ import {
   type JobKind,
   type PendingAnalysis,
 } from 'domain/pendingAnalysis';
+import type { Utterance } from 'domain/utterance';
 import type { ServiceContext } from 'services/serviceContext';
 
 function addJob(
@@ -63,6 +65,25 @@ export function planTodoChunks(
       addJob(context, meetingId, 'todoChunk', range);
     }
   });
+}
+
+/** Analyzes a corrected utterance again, unless a TODO has come from it or a job still covers it. */
+export function planReanalysis(context: ServiceContext, utterance: Utterance): void {
+  const { analysisClient, database } = context;
+  const { meetingId, seq } = utterance;
+  const meeting = getMeeting(database, meetingId);
+  const isQueued = listJobs(database, meetingId).some(
+    job => job.fromSeq <= seq && seq <= job.toSeq,
+  );
+  const isAnalyzed = seq <= meeting.lastAnalyzedUtteranceSeq && !isQueued;
+  if (
+    analysisClient &&
+    isInProgress(meeting) &&
+    isAnalyzed &&
+    !findTodoBySource(database, utterance)
+  ) {
+    addJob(context, meetingId, 'todoChunk', { fromSeq: seq, toSeq: seq });
+  }
 }
 
 export function planWrapUp(context: ServiceContext, meetingId: string): void {

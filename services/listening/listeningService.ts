@@ -67,6 +67,7 @@ export function createListeningService(
     },
     onFinal: saveFinalResult,
     onLevel: level => reportState({ level }),
+    onRepeatedError: () => reportState({ recognitionWarning: 'recognizerFailing' }),
     onFailure: interruptListening,
   });
 
@@ -130,13 +131,13 @@ export function createListeningService(
   }
 
   function resetSilence(): void {
-    reportState({ isSilent: false });
+    reportState({ recognitionWarning: null });
     silenceTimer.schedule(handleSilence, SILENCE_TIMEOUT_MS);
   }
 
   // A recognizer can keep reporting levels after it has stopped recognizing, so silence restarts it.
   function handleSilence(): void {
-    reportState({ isSilent: true });
+    reportState({ recognitionWarning: 'silent' });
     silenceTimer.schedule(handleSilence, SILENCE_TIMEOUT_MS);
     restartRecognition();
   }
@@ -181,7 +182,7 @@ export function createListeningService(
     silenceTimer.cancel();
     platform.setKeepAwake(false);
     submitMeetingChanges(meetingId, { status: 'paused', pauseReason, durationSec });
-    reportState({ listeningMeetingId: null, level: 0, isSilent: false });
+    reportState({ listeningMeetingId: null, level: 0, recognitionWarning: null });
   }
 
   function interruptListening(pauseReason: PauseReason): void {

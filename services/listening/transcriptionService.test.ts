@@ -118,6 +118,16 @@ test('the delay before a restart grows with each error', async () => {
   expect(startTimesMs).toEqual([0, 2250, 5250, 9250, 15_250]);
 });
 
+test('the second error in a row raises a warning', async () => {
+  const app = await startTestMeeting();
+  app.speechRecognizer.endSession('other');
+  await app.clock.advanceTime(1000);
+
+  app.speechRecognizer.endSession('other');
+
+  expect(app.transientStore.getState().recognitionWarning).toBe('recognizerFailing');
+});
+
 test('a recognizer that never starts pauses the meeting', async () => {
   const app = await createTestApp();
   app.speechRecognizer.start = jest.fn();

@@ -30,6 +30,8 @@ type SessionPhase = 'closed' | 'open' | 'stopping' | 'aborting';
 
 type TranscriptionListener = SegmentListener & {
   onLevel: (level: number) => void;
+  /** Sessions keep failing, and another will be tried. */
+  onRepeatedError: () => void;
   /** Recognition cannot continue. The listener is expected to call abort(). */
   onFailure: (reason: PauseReason) => void;
 };
@@ -122,6 +124,9 @@ export function createTranscriptionService(
       listener.onFailure('recognizerError');
     } else if (restartDelayMs > 0) {
       phaseTimer.schedule(openSession, restartDelayMs);
+      if (consecutiveErrorCount > 1) {
+        listener.onRepeatedError();
+      }
     } else {
       openSession();
     }

@@ -138,6 +138,17 @@ test('Undo restores a deleted TODO', async () => {
   expect(screen.getByText('Call legal')).toBeOnTheScreen();
 });
 
+test('Undo can be repeated for consecutive deletions', async () => {
+  await renderStoredMeeting({ status: 'paused', todos: [{ text: 'First' }, { text: 'Second' }] });
+  await pressControl('Delete: First');
+  await pressControl('Delete: Second');
+
+  await pressControl('Undo');
+  await pressControl('Undo');
+
+  expect(screen.getAllByRole('button', { name: /^Edit: / })).toHaveLength(2);
+});
+
 test('shows the spoken phrase of a TODO without a date', async () => {
   await renderStoredMeeting({ status: 'paused', todos: [{ text: 'Call legal', dueText: 'ASAP' }] });
 

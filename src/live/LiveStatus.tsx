@@ -14,6 +14,7 @@ import { GUTTER } from 'constants/layout';
 import { isRetryable } from 'domain/analysisFailure';
 import type { Meeting, PauseReason } from 'domain/meeting';
 import useAnnouncement from 'hooks/useAnnouncement';
+import useIsCompactScreen from 'hooks/useIsCompactScreen';
 import useQuery from 'hooks/useQuery';
 import { useIsListening, useServices, useTransientState } from 'hooks/useRuntime';
 import ElapsedTime from 'src/live/ElapsedTime';
@@ -36,7 +37,8 @@ export default function LiveStatus({ meeting, hasNotice }: Props): ReactElement 
   const isAiConfigured = useServices().analysisClient !== null;
   const isListening = useIsListening(meeting.id);
   const isConnected = useTransientState(state => state.isConnected);
-  const isSilent = useTransientState(state => state.isSilent);
+  const recognitionWarning = useTransientState(state => state.recognitionWarning);
+  const isCompact = useIsCompactScreen();
   const hasUnsavedWrites = useTransientState(
     state => state.unsavedTranscript?.meetingId === meeting.id,
   );
@@ -63,11 +65,19 @@ export default function LiveStatus({ meeting, hasNotice }: Props): ReactElement 
   }
 
   function getListeningNotice(): NoticeBannerProps | null {
+    if (recognitionWarning === 'recognizerFailing') {
+      return {
+        tone: 'warning',
+        icon: TriangleAlert,
+        title: t('live.notice.recognizerFailing'),
+        body: t('live.notice.recognizerFailingBody'),
+      };
+    }
     if (isReconnecting) {
       const body = t(isConnected ? 'live.notice.retrying' : 'live.notice.offline');
       return { tone: 'warning', icon: CloudOff, title: t('live.notice.aiPaused'), body };
     }
-    if (isSilent) {
+    if (recognitionWarning === 'silent') {
       return {
         tone: 'primary',
         icon: Ear,
@@ -110,7 +120,7 @@ export default function LiveStatus({ meeting, hasNotice }: Props): ReactElement 
             leading={<StatusDot tone={tone} isPulsing={isListening} />}
           />
         </View>
-        <LevelMeter isListening={isListening} />
+        {!(isCompact && status === 'reconnecting') && <LevelMeter isListening={isListening} />}
       </View>
       {hasNotice && notice && (
         <ScrollView style={styles.notice} alwaysBounceVertical={false}>

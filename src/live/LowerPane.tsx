@@ -60,7 +60,7 @@ const styleSheet = StyleService.create({
     paddingTop: HANDLE_OVERHANG,
     pointerEvents: 'box-none',
   },
-  listFrame: { flexBasis: 0 },
+  listFrame: { flexBasis: 0, minHeight: 204 },
   pane: {
     flexGrow: 1,
     flexShrink: 1,

@@ -33,13 +33,17 @@ export default function NewMeetingScreen({ route }: ScreenProps<'NewMeeting'>): 
   const { previousMeeting, agenda = [] } = route.params ?? {};
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const date = formatDayWithYear(t, useToday(), 'day');
+  const today = useToday();
+  const getDefaultTitle = (day: string): string =>
+    t('meetings.form.defaultTitle', { date: formatDayWithYear(t, day, 'day') });
+  const hasCustomTitle =
+    previousMeeting && previousMeeting.title !== getDefaultTitle(previousMeeting.referenceDate);
   const settings = useQuery(settingsQuery, null);
   const { isStarting, requestStart } = useMeetingStart();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(meetingFormSchema),
     defaultValues: {
-      title: previousMeeting?.title ?? t('meetings.form.defaultTitle', { date }),
+      title: hasCustomTitle ? previousMeeting.title : getDefaultTitle(today),
       type: previousMeeting?.type ?? settings.defaultType,
       granularity: previousMeeting?.granularity ?? settings.defaultGranularity,
       language: previousMeeting?.language ?? settings.language,

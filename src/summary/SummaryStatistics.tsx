@@ -34,7 +34,9 @@ export default function SummaryStatistics({ meeting, todos, today }: Props): Rea
     <SectionPanel style={styles.panel}>
       <View style={styles.progress}>
         <CompletionRing rate={rate} size={84}>
-          <AppIcon icon={Check} tone={rate === 100 ? 'success' : 'primary'} size={30} />
+          {progress.doneCount > 0 && (
+            <AppIcon icon={Check} tone={rate === 100 ? 'success' : 'primary'} size={30} />
+          )}
         </CompletionRing>
         <View style={layoutStyles.fill}>
           <AppText category={isCompact ? 'heading' : 'title'} style={layoutStyles.tabularText}>

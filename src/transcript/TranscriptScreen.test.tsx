@@ -33,6 +33,17 @@ test('corrects an utterance', async () => {
   expect(screen.getByRole('button', { name: '10:00, Good evening.' })).toBeOnTheScreen();
 });
 
+test('correcting the source of a TODO opens that TODO', async () => {
+  await renderTranscript();
+  await pressControl('10:15, The quote is late.');
+  await pressControl('Correct text');
+
+  await fillField('What was said', 'The boat is late.');
+  await pressControl('Save');
+
+  expect(screen.getByLabelText('TODO')).toHaveDisplayValue('Chase it');
+});
+
 test('deletes an utterance after a confirmation', async () => {
   await renderTranscript();
   await pressControl('10:00, Good morning.');

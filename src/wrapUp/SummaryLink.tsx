@@ -33,7 +33,7 @@ export default function SummaryLink({
             {formatProgress(progress)}
           </AppText>
           <AppText category="caption" tone="hint">
-            {t('wrapUp.todosCompleted')}
+            {t(progress.totalCount > 0 ? 'wrapUp.todosCompleted' : 'wrapUp.noTodos')}
           </AppText>
         </View>
         {!isCompact && (

@@ -33,7 +33,8 @@ export default function WrapUpFailure({ wrapUp, failure, nextAttemptAt }: Props)
   const reason = t(`wrapUp.failure.${failure}`);
   const retryWrapUp = (): void => services.analysisQueue.retryMeeting(wrapUp.meetingId);
   const retryText =
-    nextAttemptAt && t('wrapUp.failed.nextAttempt', { time: formatDate(t, nextAttemptAt, 'time') });
+    nextAttemptAt &&
+    t('wrapUp.failed.nextAttempt', { time: formatDate(t, nextAttemptAt, 'timeWithSeconds') });
 
   if (wrapUp.generatedAt) {
     return (

@@ -14,7 +14,6 @@ import MeetingHeading from 'components/MeetingHeading';
 import NoticeBanner from 'components/NoticeBanner';
 import ScreenHeader from 'components/ScreenHeader';
 import ScreenLayout from 'components/ScreenLayout';
-import { listTodos } from 'database/todoRepository';
 import type { Meeting } from 'domain/meeting';
 import useActionRunner from 'hooks/useActionRunner';
 import useAnnouncement from 'hooks/useAnnouncement';
@@ -28,14 +27,14 @@ import useWrapUpActions from 'src/wrapUp/useWrapUpActions';
 import WrapUpFailure from 'src/wrapUp/WrapUpFailure';
 import WrapUpProgress from 'src/wrapUp/WrapUpProgress';
 import WrapUpSections from 'src/wrapUp/WrapUpSections';
-import { wrapUpQuery } from 'stores/queries';
+import { carriedOverTodosQuery, todosQuery, wrapUpQuery } from 'stores/queries';
 import { layoutStyles } from 'styles/layoutStyles';
 
 function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
   const meetingId = meeting.id;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { database, platform } = useServices();
+  const services = useServices();
   const runAction = useActionRunner();
   const today = useToday();
 
@@ -50,7 +49,9 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
   const heading = <MeetingHeading meeting={meeting} today={today} />;
 
   function shareWrapUp(): Promise<void> {
-    return platform.shareText(formatWrapUpText(meeting, wrapUp, listTodos(database, meetingId)));
+    const todos = todosQuery.read(services, { meetingId });
+    const carriedOverTodos = carriedOverTodosQuery.read(services, meeting);
+    return services.platform.shareText(formatWrapUpText(meeting, wrapUp, todos, carriedOverTodos));
   }
 
   const listHeader = (
@@ -121,6 +122,7 @@ function MeetingWrapUp({ meeting }: { meeting: Meeting }): ReactElement {
         </ScrollView>
       ) : (
         <WrapUpSections
+          meeting={meeting}
           wrapUp={wrapUp}
 
           header={listHeader}

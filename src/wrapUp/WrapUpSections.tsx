@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from 'components/AppText';
+import GroupLabel from 'components/GroupLabel';
 import LinkButton from 'components/LinkButton';
 import PanelList, { type PanelSection } from 'components/PanelList';
 import TodoRow from 'components/todo/TodoRow';
+import type { Meeting } from 'domain/meeting';
 import type { WrapUp, WrapUpSection } from 'domain/wrapUp';
 import useQuery from 'hooks/useQuery';
 import { useToday } from 'hooks/useRuntime';
@@ -14,17 +16,29 @@ import useTodoActions from 'hooks/useTodoActions';
 import useItemEditor from 'src/wrapUp/useItemEditor';
 import WrapUpItemRow from 'src/wrapUp/WrapUpItemRow';
 import WrapUpSectionHeader from 'src/wrapUp/WrapUpSectionHeader';
-import { todosQuery } from 'stores/queries';
+import { carriedOverTodosQuery, todosQuery } from 'stores/queries';
 
-type Props = { wrapUp: WrapUp; header: ReactElement; onStartFollowUp: () => void };
+type Props = {
+  meeting: Meeting;
+  wrapUp: WrapUp;
+  header: ReactElement;
+  onStartFollowUp: () => void;
+};
 
 /** Until a wrap-up has been generated, only the TODO list is displayed. */
-export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Props): ReactElement {
-  const { meetingId } = wrapUp;
+export default function WrapUpSections({
+  meeting,
+  wrapUp,
+  header,
+  onStartFollowUp,
+}: Props): ReactElement {
+  const { id: meetingId, seriesId, startedAt } = meeting;
   const { t } = useTranslation();
   const today = useToday();
   const todos = useQuery(todosQuery, { meetingId });
-  const { openAddSheet, openEditSheet, toggleTodo } = useTodoActions();
+  const carriedOverTodos = useQuery(carriedOverTodosQuery, { seriesId, startedAt });
+  const { openAddSheet, openEditSheet, openEditSheetWithMeetingLink, toggleTodo } =
+    useTodoActions();
   const { addItem, editItem } = useItemEditor();
 
   function createSection(
@@ -59,9 +73,24 @@ export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Prop
   const todoRows = todos.map(todo => (
     <TodoRow key={todo.id} todo={todo} today={today} onEdit={openEditSheet} onToggle={toggleTodo} />
   ));
-  const todoSection = createSection('todos', todoRows, () => openAddSheet(meetingId));
+  const todoSections = [createSection('todos', todoRows, () => openAddSheet(meetingId))];
+  if (carriedOverTodos.length > 0) {
+    todoSections.push({
+      key: 'carriedOver',
+      header: <GroupLabel title={t('wrapUp.section.carriedOver')} />,
+      rows: carriedOverTodos.map(todo => (
+        <TodoRow
+          key={todo.id}
+          todo={todo}
+          today={today}
+          onEdit={openEditSheetWithMeetingLink}
+          onToggle={toggleTodo}
+        />
+      )),
+    });
+  }
   if (!wrapUp.generatedAt) {
-    return <PanelList header={header} sections={[todoSection]} />;
+    return <PanelList header={header} sections={todoSections} />;
   }
 
   const agendaSection = createItemSection('nextAgenda');
@@ -79,7 +108,7 @@ export default function WrapUpSections({ wrapUp, header, onStartFollowUp }: Prop
       sections={[
         createItemSection('decisions'),
         createItemSection('pending'),
-        todoSection,
+        ...todoSections,
         agendaSection,
       ]}
     />

@@ -77,6 +77,39 @@ test('a live meeting is still there after a reload', async ({ driver, page }) =>
   await expect(driver.getText('We are on schedule')).toBeVisible();
 });
 
+test.describe('a double tap', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  /** The clock is paused, so the interval is the same on a slow machine. */
+  async function tapTwice(page, control) {
+    await control.hover();
+    await page.clock.pauseAt(new Date('2027-01-13T10:10:00+09:00'));
+    for (const delayMs of [300, 1000]) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await page.clock.runFor(delayMs);
+    }
+  }
+
+  test('does not confirm Delete all data', async ({ driver, page }) => {
+    await driver.pressControl('Settings');
+
+    await tapTwice(page, driver.getControl('Delete all data'));
+
+    await expect(driver.getText('Delete all data?')).toBeVisible();
+  });
+
+  test('deletes one TODO', async ({ driver, page }) => {
+    await driver.startFirstMeeting('Acme renewal', []);
+    await driver.speakTexts(['Emma will book the room', 'Sato will send the quote']);
+    await driver.pressControl('Check now');
+
+    await tapTwice(page, driver.getControl('Delete: Send the quote'));
+
+    await expect(driver.getControl(/^Edit: /)).toHaveCount(1);
+  });
+});
+
 test('a swipe deletes a meeting after a confirmation', async ({ driver, page }) => {
   await driver.pressPanelButton('Load sample history');
   await driver.getControl(/^Platform weekly/).hover();
