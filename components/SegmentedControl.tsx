@@ -52,6 +52,7 @@ export default function SegmentedControl<Value extends string>({
 const styleSheet = StyleService.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: 23,
     borderWidth: 1,
     borderColor: 'border-basic-color',

@@ -10,7 +10,6 @@ import useActionRunner from 'hooks/useActionRunner';
 import useActivationFeedback from 'hooks/useActivationFeedback';
 import useIsCompactScreen from 'hooks/useIsCompactScreen';
 import { useIsListening, useServices } from 'hooks/useRuntime';
-import { layoutStyles } from 'styles/layoutStyles';
 
 type Props = { meetingId: string; isEnding: boolean; onAddTodo: () => void; onEnd: () => void };
 
@@ -49,14 +48,14 @@ export default function LiveControls({
         title={t(isListening ? 'live.pause' : 'live.resume')}
         variant={isListening ? 'secondary' : 'primary'}
         isBusy={isSwitching}
-        style={layoutStyles.grow}
+        style={styles.wideButton}
         onPress={toggleListening}
       />
       <ActionButton
         icon={hasIcons ? Plus : undefined}
         title={t('todos.add')}
         variant="secondary"
-        style={layoutStyles.grow}
+        style={styles.wideButton}
         onPress={onAddTodo}
       />
       <ActionButton
@@ -72,5 +71,7 @@ export default function LiveControls({
 }
 
 const styles = StyleSheet.create({
-  endButton: { minWidth: 66 },
+  wideButton: { flexGrow: 20 },
+  // With large text this button wraps to a line of its own, which it then fills.
+  endButton: { flexGrow: 1, minWidth: 66 },
 });

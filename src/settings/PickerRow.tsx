@@ -7,6 +7,7 @@ import AppIcon from 'components/AppIcon';
 import AppText from 'components/AppText';
 import ListRow from 'components/ListRow';
 import MenuSheet from 'components/overlay/MenuSheet';
+import useIsCompactScreen from 'hooks/useIsCompactScreen';
 import useOverlay from 'hooks/useOverlay';
 import { layoutStyles } from 'styles/layoutStyles';
 
@@ -28,6 +29,7 @@ export default function PickerRow<Value>({
   onChange,
 }: Props<Value>): ReactElement {
   const { openSheet } = useOverlay();
+  const isCompact = useIsCompactScreen();
   const selectedTitle = describeValue(selectedValue).title;
   const items = values.map(value => ({
     ...describeValue(value),
@@ -36,9 +38,11 @@ export default function PickerRow<Value>({
   }));
   const selection = (
     <View style={styles.selection}>
-      <AppText category="callout" tone="hint" style={layoutStyles.shrink}>
-        {selectedTitle}
-      </AppText>
+      {!isCompact && (
+        <AppText category="callout" tone="hint" style={layoutStyles.shrink}>
+          {selectedTitle}
+        </AppText>
+      )}
       <AppIcon icon={ChevronRight} tone="hint" />
     </View>
   );
@@ -47,6 +51,7 @@ export default function PickerRow<Value>({
       icon={icon}
       title={title}
       label={`${title}: ${selectedTitle}`}
+      description={isCompact ? selectedTitle : undefined}
       accessory={selection}
       onPress={() => openSheet(<MenuSheet title={title} items={items} />)}
     />
