@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { findForbiddenModules } from 'dev/bundle/forbiddenModules';
 
@@ -16,12 +17,10 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
 );
 
-function runCommand(executablePath: string, commandArguments: string[]): void {
-  execFileSync(executablePath, commandArguments, {
+async function runExecutable(executablePath: string, commandArguments: string[]): Promise<void> {
+  await promisify(execFile)(executablePath, commandArguments, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, NODE_ENV: 'production', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-    // Progress goes to stderr, which leaves stdout to the caller's results.
-    stdio: ['ignore', process.stderr, process.stderr],
   });
 }
 
@@ -29,7 +28,7 @@ function runCommand(executablePath: string, commandArguments: string[]): void {
  * Bundles index.js into build/<platform>/ as the native release builds do, compiles it
  * and returns the bytecode size in bytes. Throws if it contains a module from dev/, test/ or server/.
  */
-export function buildReleaseBundle(platform: BundlePlatform): number {
+export async function buildReleaseBundle(platform: BundlePlatform): Promise<number> {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'main.jsbundle');
   const sourceMapPath = `${bundlePath}.map`;
@@ -38,7 +37,7 @@ export function buildReleaseBundle(platform: BundlePlatform): number {
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
-  runCommand(process.execPath, [
+  await runExecutable(process.execPath, [
     require.resolve('expo/bin/cli'),
     'export:embed',
     '--entry-file=index.js',
@@ -58,7 +57,7 @@ export function buildReleaseBundle(platform: BundlePlatform): number {
     );
   }
 
-  runCommand(HERMESC_PATH, [
+  await runExecutable(HERMESC_PATH, [
     '-w',
     '-O',
     '-emit-binary',

@@ -1,8 +1,9 @@
 import { buildReleaseBundle, BUNDLE_PLATFORMS } from 'dev/bundle/buildReleaseBundle';
+import { runCommand } from 'dev/runCommand';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-
-for (const platform of BUNDLE_PLATFORMS) {
-  const byteCount = buildReleaseBundle(platform);
-  console.log(`${platform}: ${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB of Hermes bytecode`);
-}
+runCommand(async () => {
+  for (const platform of BUNDLE_PLATFORMS) {
+    const megabytes = (await buildReleaseBundle(platform)) / 1e6;
+    console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode`);
+  }
+});
