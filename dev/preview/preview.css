@@ -7,6 +7,7 @@
 
 body {
   margin: 0;
+  height: 100dvh;
   overflow: hidden;
   text-rendering: geometricPrecision;
   background: light-dark(#dadbe0, #26262b);

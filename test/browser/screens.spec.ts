@@ -7,7 +7,12 @@ import { SCENARIOS } from 'dev/screenshots/catalog';
 import { test } from 'test/browser/fixtures';
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('#panel').analyze();
+  const { inapplicable, violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('#panel')
+    .analyze();
+  // axe skips text that it considers clipped, which would make the contrast check pass vacuously.
+  expect(inapplicable.map(({ id }) => id)).not.toContain('color-contrast');
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));

@@ -5,6 +5,7 @@ import { listTodos } from 'database/todoRepository';
 import { listUtterances } from 'database/utteranceRepository';
 import { RECOGNIZER_PROFILES } from 'dev/fakes/fakeSpeechRecognizer';
 import { createInProcessClient } from 'dev/fakes/inProcessClient';
+import { endMeeting } from 'services/meetingService';
 import { startTestMeeting } from 'test/createTestApp';
 import { ACTIONS, type Simulation } from 'test/sequences/actions';
 
@@ -20,6 +21,8 @@ const actionName = fc.oneof(
       'speakFinal',
       'speakPartial',
       'resetPartial',
+      'dismissTodo',
+      'analyzeNow',
       'advanceTime',
       'resumeMeeting',
     ),
@@ -65,6 +68,14 @@ async function retryEveryMeeting({ app }: Simulation) {
   app.platform.setConnected(true);
   app.services.writeBuffer.flush();
   listMeetings(app.database, 100).forEach(meeting => app.services.listening.analyzeNow(meeting.id));
+  await app.clock.advanceTime(0);
+}
+
+/** The wrap-up reads every utterance again, which gives each dismissed TODO a chance to return. */
+async function endEveryMeeting({ app }: Simulation) {
+  for (const meeting of listMeetings(app.database, 100)) {
+    await endMeeting(app.services, meeting.id);
+  }
   await app.clock.advanceTime(0);
 }
 
@@ -119,6 +130,8 @@ test(
           listMeetings(simulation.app.database, 100).map(meeting => meeting.status),
         ).not.toContain('ending');
         await retryEveryMeeting(simulation);
+        assertNothingIsLost(simulation, analyzedKeys);
+        await endEveryMeeting(simulation);
         assertNothingIsLost(simulation, analyzedKeys);
         simulation.app.storage.file.close();
       },
