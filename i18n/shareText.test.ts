@@ -41,6 +41,10 @@ Next agenda
 None`);
 });
 
+test('says that the TODOs may be incomplete until a wrap-up exists', () => {
+  expect(formatWrapUpText(MEETING, createEmptyWrapUp(''), [])).toContain('may be incomplete');
+});
+
 test("uses the meeting's language", () => {
   const todo = createTodoRecord({
     text: '見積もりを送る',

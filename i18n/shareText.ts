@@ -75,7 +75,7 @@ export function formatWrapUpText(
         todoLines,
         formatItemLines('nextAgenda'),
       ]
-    : [todoLines];
+    : [todoLines, [t('share.incomplete')]];
   if (carriedOverTodos.length > 0) {
     const lines = carriedOverTodos.map(todo => formatTodoLine(t, todo));
     sections.push(formatSectionLines(t, 'carriedOver', lines));

@@ -203,6 +203,6 @@ describe('the End check', () => {
     await pressControl('Friday', 'radio');
     await pressControl('Done');
 
-    expect(screen.getByText(/^Every TODO has an owner and a date/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Every TODO so far has an owner and a date/)).toBeOnTheScreen();
   });
 });
