@@ -80,12 +80,12 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
   let isStopRequested = false;
   let unsubscribeFromCallStart: Unsubscribe | null = null;
 
-  function abort(): void {
+  function abortSession(): void {
     isStopRequested = true;
     speechModule.abort();
   }
 
-  function stop(): void {
+  function stopSession(): void {
     isStopRequested = true;
     speechModule.stop();
   }
@@ -93,11 +93,11 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
   function interruptSession(): void {
     emit({ type: 'error', code: 'interrupted' });
     if (!isStopRequested) {
-      abort();
+      abortSession();
     }
   }
 
-  function start(options: RecognitionOptions): void {
+  function startSession(options: RecognitionOptions): void {
     try {
       if (options.onDeviceOnly && !canEnforceOnDevice(options.language)) {
         emit({ type: 'error', code: 'onDeviceUnavailable' });
@@ -125,7 +125,7 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
   speechModule.addListener('start', () => {
     // iOS starts asynchronously, so stop() or abort() can finish first and leave the microphone on.
     if (isStopRequested) {
-      abort();
+      abortSession();
     } else {
       emit({ type: 'start' });
     }
@@ -147,9 +147,9 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
       Platform.OS === 'ios' && parseInt(Platform.Version, 10) < MIN_IOS_VERSION_WITH_SEGMENT_FINALS,
     getOnDeviceSupport,
     downloadLanguage,
-    start,
-    stop,
-    abort,
+    start: startSession,
+    stop: stopSession,
+    abort: abortSession,
     releaseAudio,
     subscribe,
   };
